@@ -1,0 +1,13 @@
+export const USER_COLUMNS =
+  'id, auth_subject, display_name, email, operator, notify_prefs, language, created_at';
+
+/** The user with that subject, who is created if there is none. */
+export function ensureUser(db, { authSubject, displayName, email, passwordHash, operator, now }) {
+  return db.one(
+    `INSERT INTO users (auth_subject, display_name, email, password_hash, operator, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (auth_subject) DO UPDATE SET auth_subject = excluded.auth_subject
+     RETURNING ${USER_COLUMNS}`,
+    [authSubject, displayName, email, passwordHash ?? null, operator ?? false, now],
+  );
+}

@@ -1,0 +1,1 @@
+export const createClimate = () => ({ async recordSession() {} });

@@ -1,0 +1,1 @@
+export const createSpaces = () => ({ stayRefusals: async () => new Map() });
