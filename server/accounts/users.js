@@ -1,3 +1,5 @@
+import { unauthorised } from '../http/refusal.js';
+
 export const USER_COLUMNS =
   'id, auth_subject, display_name, email, operator, notify_prefs, language, created_at';
 
@@ -10,4 +12,10 @@ export function ensureUser(db, { authSubject, displayName, email, passwordHash, 
      RETURNING ${USER_COLUMNS}`,
     [authSubject, displayName, email, passwordHash ?? null, operator ?? false, now],
   );
+}
+
+/** Keeps the account from being deleted until the transaction ends, or refuses if it just was. */
+export async function holdUser(tx, userId) {
+  const alive = 'SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL FOR SHARE';
+  if (!(await tx.one(alive, [userId]))) throw unauthorised();
 }

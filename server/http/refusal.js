@@ -9,6 +9,8 @@ export class Refusal extends Error {
 /** Also the answer for somebody else's record. */
 export const notFound = (what) => new Refusal(404, 'not_found', `There is no such ${what}.`);
 
+export const unauthorised = () => new Refusal(401, 'unauthorised', 'Sign in first.');
+
 export const conflict = (code, message, extra) => new Refusal(409, code, message, extra);
 
 /** A 422 from `{field: 'what is wrong with it'}`. */

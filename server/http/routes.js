@@ -13,7 +13,7 @@
 //   handle({user, params, query, headers, body, req, res})   returns the answer, or sends it itself
 import express from 'express';
 import { requireSameMachine } from './local.js';
-import { Refusal, invalid, notFound } from './refusal.js';
+import { Refusal, invalid, notFound, unauthorised } from './refusal.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
 const MAX_LOCAL_JSON_BYTES = 10 * 1024 * 1024;
@@ -46,7 +46,7 @@ function guardFor(route, { accounts, limits }) {
   return async (req, res, next) => {
     const user = access === 'public' ? null : await accounts.authenticate(req, route);
     await limits.countRequest(user?.id ?? req.ip, res);
-    if (access !== 'public' && !user) throw new Refusal(401, 'unauthorised', 'Sign in first.');
+    if (access !== 'public' && !user) throw unauthorised();
     if (access === 'operator') {
       if (!user.operator) throw new Refusal(403, 'forbidden', 'This is for operators only.');
       if (route.method !== 'get') await accounts.recordAction(user, route, req, res);
