@@ -16,3 +16,23 @@ CREATE TABLE locations (
   -- False keeps the row for its old sessions, but off the map.
   listed boolean NOT NULL DEFAULT true
 );
+
+-- What each source or partner says about a car park. A location is the merger of its records.
+CREATE TABLE location_records (
+  ref text COLLATE "C" NOT NULL,
+  source_id text COLLATE "C" NOT NULL,
+  location_id uuid NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  -- The strip of latitude in which neighbours look for it. Null if it has nothing to be matched by.
+  strip integer,
+  -- name, address, zoneCode, hasEvCharging, source, demo, details
+  facts jsonb NOT NULL,
+  -- Of the position and the facts, to tell quickly that nothing has changed.
+  digest text NOT NULL,
+  -- False once the source has withdrawn it or closed it to the public.
+  listed boolean NOT NULL DEFAULT true,
+  PRIMARY KEY (ref, source_id)
+);
+CREATE INDEX ON location_records (location_id);
+CREATE INDEX ON location_records (strip, lng) WHERE strip IS NOT NULL;
