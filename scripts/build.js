@@ -3,7 +3,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { EXPO_ENV, ROOT, run } from './shell.js';
+import './install.js';
+import { EXPO_ENV, ROOT, setUp } from './shell.js';
 
 const NOT_SOURCE = /^(\.|node_modules$|dist$|tests$|ios$|android$)/;
 const BUILDS = {
@@ -32,9 +33,9 @@ async function build(workspace) {
   const stamp = path.join(ROOT, workspace, 'dist/.sources');
   const sources = fingerprint(workspace);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return;
-  console.log(`Building ${workspace}/ for the browser…`);
+  console.error(`Building ${workspace}/ for the browser…`);
   const [command, ...args] = BUILDS[workspace];
-  await run(command, args, { cwd: workspace, env: { ...EXPO_ENV, NODE_ENV: 'production' } });
+  await setUp(command, args, { cwd: workspace, env: { ...EXPO_ENV, NODE_ENV: 'production' } });
   writeFileSync(stamp, sources);
 }
 
