@@ -1,0 +1,10 @@
+export { ActionButton, Button, DownloadButton } from './Button.jsx';
+export { Badge, Facts, Figures, Message, Tabs } from './content.jsx';
+export { Dialog, DialogButton } from './Dialog.jsx';
+export { Field } from './Field.jsx';
+export { Form } from './Form.jsx';
+export { Loaded } from './Loaded.jsx';
+export { Card, Page } from './Page.jsx';
+export { ProtectedImage } from './ProtectedImage.jsx';
+export { SearchBox } from './SearchBox.jsx';
+export { Table } from './Table.jsx';
