@@ -3,7 +3,7 @@ import { textSchema } from '@kerbwise/rules/schemas';
 import { z } from 'zod';
 import { idParams, queryFlag } from '../http/inputs.js';
 import { HOLDS_PLACE } from './occupancy.js';
-import { pageQuery } from './paging.js';
+import { rowLimit, rowsSkipped } from './paging.js';
 import { instant } from './presenters.js';
 import { readSpace } from './store.js';
 
@@ -46,7 +46,9 @@ export const bookingRoutes = ({ db }) => [
     path: '/spaces/:id/bookings',
     summary: 'Current and coming bookings, soonest first, and then past ones, latest first',
     params: idParams,
-    query: pageQuery(500).extend({
+    query: z.object({
+      limit: rowLimit(500),
+      offset: rowsSkipped,
       open: queryFlag.optional(),
       plate: textSchema(30, 0).default(''),
     }),

@@ -2,7 +2,7 @@ import { textSchema } from '@kerbwise/rules/schemas';
 import { SPACE_STATUSES } from '@kerbwise/rules/space';
 import { z } from 'zod';
 import { idParams } from '../http/inputs.js';
-import { pageQuery } from './paging.js';
+import { pageQuery, pageSchema, readPage } from './paging.js';
 import { operatorSpaceSchema } from './presenters.js';
 
 export function operatorRoutes({ review, present: { forOperator } }) {
@@ -22,12 +22,13 @@ export function operatorRoutes({ review, present: { forOperator } }) {
       path: '/operator/spaces',
       access: 'operator',
       summary: 'Submitted spaces of one status, longest waiting first. `q` finds title or address',
-      query: pageQuery(100).extend({
+      query: pageQuery.extend({
         status: z.enum(SPACE_STATUSES).exclude(['draft']).default('review'),
         q: textSchema(200, 0).default(''),
       }),
-      response: z.array(operatorSpaceSchema),
-      handle: async ({ query }) => (await review.list(query)).map(forOperator),
+      response: pageSchema(operatorSpaceSchema),
+      handle: ({ query }) =>
+        readPage(query, async (...page) => (await review.list(query, ...page)).map(forOperator)),
     },
     decision(review.approve, {
       path: '/operator/spaces/:id/approve',

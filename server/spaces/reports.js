@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { holdUser } from '../accounts/users.js';
 import { idParams, queryFlag } from '../http/inputs.js';
 import { conflict, found } from '../http/refusal.js';
-import { pageQuery } from './paging.js';
+import { pageQuery, pageSchema, readPage } from './paging.js';
 import { instant } from './presenters.js';
 
 const MAX_PER_SESSION = 10;
@@ -81,9 +81,10 @@ export const reportRoutes = ({ db, clock }) => [
     path: '/operator/reports',
     access: 'operator',
     summary: 'Open reports, oldest first, or with `resolved` the others, newest first',
-    query: pageQuery(100).extend({ resolved: queryFlag.default(false) }),
-    response: z.array(operatorReportSchema),
-    handle: ({ query }) => db.many(query.resolved ? RESOLVED : OPEN, [query.limit, query.offset]),
+    query: pageQuery.extend({ resolved: queryFlag.default(false) }),
+    response: pageSchema(operatorReportSchema),
+    handle: ({ query }) =>
+      readPage(query, (...page) => db.many(query.resolved ? RESOLVED : OPEN, page)),
   },
   {
     method: 'post',

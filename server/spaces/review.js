@@ -17,7 +17,7 @@ export function createReview({ db, clock, news }) {
 
   return {
     /** Drafts are the host's own business, and are never listed. Longest waiting first. */
-    list: ({ status, q, limit, offset }) =>
+    list: ({ status, q }, limit, offset) =>
       db.many(
         `SELECT spaces.*, display_name AS host_name, email AS host_email
          FROM spaces JOIN users ON users.id = host_id
