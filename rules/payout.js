@@ -51,3 +51,9 @@ export function weekStart(ms, weeksLater = 0) {
   const { year, month, day, weekday } = wallClock(ms, PAYOUT_ZONE);
   return instantOf({ year, month, day: day - weekday + 1 + 7 * weeksLater }, PAYOUT_ZONE);
 }
+
+/** A payout's state as people are told it: also `held` for a new IBAN, or `returned` by the bank. */
+export function payoutStatus({ state, held, returnedAt }) {
+  if (returnedAt) return 'returned';
+  return held ? 'held' : state;
+}

@@ -121,3 +121,11 @@ td {
   text-align: right;
   white-space: nowrap;
 }
+
+.unbroken {
+  flex-wrap: nowrap;
+  white-space: nowrap;
+}
+td .muted {
+  font-size: 0.8125rem;
+}
