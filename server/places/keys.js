@@ -1,6 +1,6 @@
 // Makes the search entries of a source from its places.
 import { SEARCH_GRID, STREET_GRID } from './grid.js';
-import { nameKey, partKeys, plainKey, wordsOf } from './spelling.js';
+import { nameKey, partKeys, plainKey, plainKeysOf, wordsOf } from './spelling.js';
 import { townIndex } from './townIndex.js';
 
 const ENTRIES_PER_BATCH = 2000;
@@ -53,10 +53,8 @@ function asTown(entry, towns) {
   const town = { ...entry, kind: 'town' };
   if (!known) return { ...town, keys: keysOf(town) };
   const isNew = (name) => towns.sameTown(name, known, 0) !== known;
-  const keys = [entry.name, ...entry.otherNames]
-    .filter(isNew)
-    .map((name) => plainKey(wordsOf(name)));
-  return { ...town, ...known, keys: new Map(keys.filter(Boolean).map((key) => [key, true])) };
+  const keys = plainKeysOf([entry.name, ...entry.otherNames].filter(isNew));
+  return { ...town, ...known, keys: new Map(keys.map((key) => [key, true])) };
 }
 
 function inItsTown(entry, towns) {

@@ -30,18 +30,25 @@ const WORDS = new Map(longForms(SHORT_WORDS));
 const ENDINGS = longForms(SHORT_ENDINGS);
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
+const toLatin = (text) => anyAscii(text.replace(/[ьъЬЪ]/g, '')).toLowerCase();
+const singleVowels = (text) => text.replace(/(?<=[aou])e|(?<=a)a/g, '');
+
 /** Lower-case Latin letters and digits, with one space between words. */
 export const fold = (text) =>
-  anyAscii(text.replace(/[ьъЬЪ]/g, ''))
-    .toLowerCase()
+  toLatin(text)
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 
 export const wordsOf = (text) => fold(text).match(/\S+/g) ?? [];
 
 /** Words as one key, in which ö, ø and oe are all o, and å and aa are a. */
-export const plainKey = (words) =>
-  words.map((word) => word.replace(/([aou])e|(a)a/g, '$1$2')).join('');
+export const plainKey = (words) => singleVowels(words.join(' ')).replaceAll(' ', '');
+
+/** The plain key of each of many names, in one pass. */
+export const plainKeysOf = (names) =>
+  singleVowels(toLatin(names.join('\n')))
+    .replace(/[^a-z0-9\n]+/g, '')
+    .match(/.+/g) ?? [];
 
 function shorten(word) {
   const ending = ENDINGS.find(([long]) => word.endsWith(long));

@@ -3,7 +3,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { distanceM } from '@kerbwise/rules/geo';
 import { createGrid } from './grid.js';
-import { fold, nameKey, oneTypoAway, partKeys, plainKey } from './spelling.js';
+import { nameKey, oneTypoAway, partKeys, plainKey, plainKeysOf, wordsOf } from './spelling.js';
 import { readTownList } from './towns.js';
 
 const TOWNS_PER_TURN = 500;
@@ -19,9 +19,9 @@ export const NAMED = { own: 0, other: 1, part: 2 };
 export const reachM = ({ population }) => 50 * Math.max(population, 300) ** 0.4;
 
 function keysOf(town, otherNames) {
-  const words = fold(town.name).split(' ');
+  const words = wordsOf(town.name);
   const keys = new Map(partKeys(words).map((key) => [key, NAMED.part]));
-  for (const name of otherNames) keys.set(plainKey(fold(name).split(' ')), NAMED.other);
+  for (const key of plainKeysOf(otherNames)) keys.set(key, NAMED.other);
   return keys.set(nameKey(words), NAMED.own).set(plainKey(words), NAMED.own);
 }
 
@@ -40,6 +40,7 @@ async function readIndex() {
   const lines = new Map();
   const cells = new Map();
   for (const { town, otherNames } of readTownList()) {
+    town.kind = 'town';
     for (const [key, how] of keysOf(town, otherNames)) {
       addTo(lines, key.slice(0, 2), `\n${key} ${towns.length} ${how}`);
     }
@@ -53,6 +54,7 @@ async function readIndex() {
 
 function createIndex({ towns, texts, cells }) {
   const largestFirst = [...towns].sort((a, b) => b.population - a.population);
+  const capitals = new Map(towns.filter(({ capital }) => capital).map((t) => [t.countryCode, t]));
 
   /** `[{town, how, whole}]` for each key that starts with `start`. */
   function startingWith(start) {
@@ -71,19 +73,20 @@ function createIndex({ towns, texts, cells }) {
   }
   const named = (key) => startingWith(`${key} `);
 
-  /** The same for the keys that are one typo away from `words`. */
+  /** The same for the keys that are one typo away from `words`, marked `typo`. */
   function misspelt(words) {
     const wanted = new Map();
     for (const variant of oneTypoAway(words.join(' '))) {
       const key = plainKey(variant.split(' '));
       addTo(wanted, key.slice(0, 2), key);
     }
-    return [...wanted].flatMap(([start, keys]) => {
+    const matches = [...wanted].flatMap(([start, keys]) => {
       if (keys.length < 4) return keys.flatMap(named);
       // One pass over the text, in place of hundreds.
       const pattern = new RegExp(`\\n(?:${keys.join('|')})(?= )`, 'g');
       return [...new Set(texts.get(start)?.match(pattern))].flatMap((key) => named(key.slice(1)));
     });
+    return matches.map((match) => ({ ...match, typo: true }));
   }
 
   function best(candidates, cost) {
@@ -103,9 +106,11 @@ function createIndex({ towns, texts, cells }) {
     startingWith,
     named,
     misspelt,
-    /** The town that a point most likely belongs to. A city reaches further than a village. */
+    capitalOf: (code) => capitals.get(code),
+    /** The town of its country that a point belongs to. A city reaches further than a village. */
     townAt(point) {
-      const remoteness = (town) => distanceM(point, town) / reachM(town);
+      const remoteness = (town) =>
+        town.countryCode === point.countryCode ? distanceM(point, town) / reachM(town) : Infinity;
       return best(around(point, 1), remoteness) ?? best(around(point, MAX_RINGS), remoteness);
     },
     /** A much larger city nearby, which tells a small town from its namesakes. */
@@ -119,7 +124,7 @@ function createIndex({ towns, texts, cells }) {
     },
     /** The built-in town that has this name, in any language, near this point. */
     sameTown(name, point, withinM = SAME_TOWN_M) {
-      const namesakes = named(plainKey(fold(name).split(' ')))
+      const namesakes = named(plainKey(wordsOf(name)))
         .filter(({ town, how }) => how !== NAMED.part && distanceM(point, town) <= withinM)
         .map(({ town }) => town);
       return best(namesakes, (town) => distanceM(point, town) / reachM(town));
