@@ -1,0 +1,3 @@
+export function Co2Note() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GreenBadge() {
+  return null;
+}

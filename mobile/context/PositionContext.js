@@ -1,0 +1,3 @@
+export function PositionProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,4 @@
+import { useAccount } from '../context/AccountContext';
+
+/** Signs out, asking first if that would lose something. */
+export const useSignOut = () => useAccount().signOut;

@@ -1,0 +1,5 @@
+import { Page } from '../../components/kit';
+
+export function ClimateScreen() {
+  return <Page title="Climate" />;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../components/kit';
+
+export function PayoutScreen() {
+  return <Page title="Payout" />;
+}

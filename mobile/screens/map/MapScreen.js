@@ -1,0 +1,5 @@
+import { Page } from '../../components/kit';
+
+export function MapScreen() {
+  return <Page title="Map" />;
+}

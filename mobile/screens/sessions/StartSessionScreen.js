@@ -1,0 +1,5 @@
+import { Page } from '../../components/kit';
+
+export function StartSessionScreen() {
+  return <Page title="StartSession" />;
+}

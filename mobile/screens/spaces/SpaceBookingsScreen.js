@@ -1,0 +1,5 @@
+import { Page } from '../../components/kit';
+
+export function SpaceBookingsScreen() {
+  return <Page title="SpaceBookings" />;
+}

@@ -1,0 +1,3 @@
+export function SpaceInfoSection() {
+  return null;
+}

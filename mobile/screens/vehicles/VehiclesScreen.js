@@ -1,0 +1,5 @@
+import { Page } from '../../components/kit';
+
+export function VehiclesScreen() {
+  return <Page title="Vehicles" />;
+}
