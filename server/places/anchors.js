@@ -6,6 +6,7 @@ import { plainKey } from './spelling.js';
 import { NAMED } from './townIndex.js';
 
 const ANCHORS_PER_NAME = 4;
+const MAX_POINTS_BEHIND = 45;
 const MIN_TYPO_LENGTH = 3;
 
 /** `[{place, match}]` for the built-in towns that `words` name, begin or, with `typos`, misspell. */
@@ -31,6 +32,7 @@ function strongest(found, { countryCode }, focus) {
     .sort((a, b) => b.score - a.score);
   const anchors = new Map();
   for (const { place, match, score } of scored) {
+    if (score < scored[0].score - MAX_POINTS_BEHIND) break;
     if (!anchors.has(place)) anchors.set(place, { ...place, match, score });
     if (anchors.size === ANCHORS_PER_NAME) break;
   }
@@ -50,7 +52,9 @@ export async function anchorReadings({ db, towns, focus }, readings, { typos }) 
     const imported = areas[keys.indexOf(key)]
       .filter((row) => row.kind === (town ? 'town' : 'postcode') && (townLast || row.key === key))
       .map((row) => matchRow(row, key));
-    const builtIn = town ? matchTowns(towns, town, { begun: townLast, typos }) : [];
+    const builtIn = town
+      ? matchTowns(towns, town, { begun: townLast, typos: typos && key.length > MIN_TYPO_LENGTH })
+      : [];
     return strongest([...builtIn, ...imported], reading, focus);
   }
 

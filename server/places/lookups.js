@@ -16,7 +16,7 @@ const FIND_NAMES = `
        (k.lat - probe.lat) ^ 2 + ((k.lng - probe.lng) * cosd(probe.lat)) ^ 2 LIMIT 20)
     UNION ALL
     (SELECT ${FOUND} FROM place_keys k WHERE probe.anywhere AND ${BEGINS}
-     ORDER BY key, population DESC LIMIT 25)
+     ORDER BY key, population DESC LIMIT 20)
     UNION ALL
     (SELECT ${FOUND} FROM place_keys k
      WHERE probe.anywhere AND ${BEGINS} AND category IN ('airport', 'station', 'stadium')
@@ -28,16 +28,16 @@ const FIND_AREAS = `
     SELECT ${FOUND} FROM place_keys k WHERE kind IN ('town', 'postcode') AND ${BEGINS}
     ORDER BY key, population DESC LIMIT 5) found`;
 
-// House 4 is also found as 4a and as 4-6, but not as 41.
+// Where house 4b is unknown, 4, 4a or 4-6 stands in for it, but not 41.
 const FIND_HOUSES = `
   SELECT street.id, found.* FROM jsonb_to_recordset($1) AS street (id int, cell int,
-    key text COLLATE "C", number text COLLATE "C", town text), LATERAL (
+    key text COLLATE "C", number text COLLATE "C", building text COLLATE "C", town text), LATERAL (
     SELECT name, house_number, number_key, postcode, lat, lng FROM places
     WHERE kind = 'address' AND street_cell = street.cell AND name_key = street.key
-      AND number_key >= street.number AND number_key < street.number || '{'
-      AND substr(number_key, length(street.number) + 1, 1) NOT BETWEEN '0' AND '9'
+      AND number_key >= street.building AND number_key < street.building || '{'
+      AND substr(number_key, length(street.building) + 1, 1) NOT BETWEEN '0' AND '9'
       AND town IS NOT DISTINCT FROM street.town
-    ORDER BY number_key LIMIT 1) found`;
+    ORDER BY number_key <> street.number, number_key LIMIT 1) found`;
 
 /** For each of `asked`, in order, the rows that the statement finds for it. */
 async function askEach(db, statement, asked) {
@@ -70,23 +70,27 @@ export const findAreas = (db, keys) =>
     keys.map((key) => ({ key })),
   );
 
-/** For each `{street, number}`, the house or nothing. */
+/** For each `{street, number, building}`, the house or nothing. */
 export async function findHouses(db, wanted) {
-  const asked = wanted.map(({ street, number }) => ({
+  const asked = wanted.map(({ street, number, building }) => ({
     cell: street.streetCell,
     key: street.nameKey,
     town: street.townStated ? street.town : null,
     number,
+    building,
   }));
   return (await askEach(db, FIND_HOUSES, asked)).map(([house]) => house);
 }
 
-/** Those of many keys that exist. */
-export async function knownKeys(db, keys) {
+/** Those of many keys that some stored key begins with or, if `whole`, equals. */
+export async function knownKeys(db, keys, { whole }) {
   const rows = await db.many(
-    `SELECT wanted FROM unnest($1::text[]) AS wanted,
-       LATERAL (SELECT FROM place_keys WHERE key = wanted COLLATE "C" LIMIT 1) found`,
-    [keys],
+    `SELECT wanted, key FROM unnest($1::text[]) AS wanted,
+       LATERAL (SELECT key FROM place_keys WHERE key >= wanted ORDER BY key LIMIT 1) next
+     WHERE starts_with(key, wanted)`,
+    [[...new Set(keys)]],
   );
-  return new Set(rows.map(({ wanted }) => wanted));
+  return new Set(
+    rows.filter(({ wanted, key }) => !whole || key === wanted).map(({ wanted }) => wanted),
+  );
 }

@@ -1,8 +1,7 @@
 import { countryName, nearText } from './countryNames.js';
+import { CITY_POPULATION } from './townIndex.js';
 
 const NUMBER_FIRST = new Set(['FR', 'GB', 'GG', 'GI', 'IE', 'IM', 'JE', 'LU', 'MC', 'MT']);
-// Towns this large are known without a city beside them.
-const WELL_KNOWN_POPULATION = 50_000;
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
@@ -16,7 +15,7 @@ export const townLine = ({ postcode, town }) => joined([postcode, town], ' ');
 /** A search result, whose `address` says where its `name` is. */
 export function presentPlace(place, towns, language) {
   const { kind, category, countryCode, lat, lng } = place;
-  const city = kind === 'town' && place.population < WELL_KNOWN_POPULATION && towns.cityNear(place);
+  const city = kind === 'town' && place.population < CITY_POPULATION && towns.cityNear(place);
   const where = city ? nearText(city.name, language) : townLine(place);
   return {
     name: streetLine(place),

@@ -6,7 +6,8 @@ import { codeKey, plainKey } from './spelling.js';
 const MAX_TOWN_WORDS = 4;
 const POSTCODE =
   /^(\d{4,6}|\d{4} ?[a-z]{2}|\d{4} \d{3}|\d{3} \d{2}|\d{2} \d{3}|[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}|[a-z]\d{2} ?[a-z][a-z\d]{3})$/;
-const HOUSE_NUMBER = /^(?:(?:nr|no|n) )?(\d{1,4}[a-z]?(?: (?:\d{1,4}[a-z]?|[a-z]|bis|ter))?)$/;
+const HOUSE_NUMBER =
+  /^(?:(?:nr|no|n) )?(\d{1,4}[a-z]?(?: (?:\d{1,4}[a-z]?|[a-z]|[ivx]+|bis|ter)){0,2})$/;
 
 const upTo = (count) => Array.from({ length: Math.max(count, 0) }, (_, index) => index + 1);
 
@@ -46,11 +47,13 @@ function withTown(reading) {
 function withNumber(reading) {
   return cuts(reading.words, 3).flatMap(({ cut, rest }) => {
     const number = HOUSE_NUMBER.exec(cut.join(' '))?.[1];
-    return number ? [{ ...reading, words: rest, number: codeKey(number) }] : [];
+    if (!number) return [];
+    // In "12/3" the 3 may be a flat, which the data does not know.
+    return [{ ...reading, words: rest, number: codeKey(number), building: /\d+/.exec(number)[0] }];
   });
 }
 
-/** `[{words, number?, town?, townLast?, postcode?, countryCode?}]`, where `words` is the name. */
+/** `[{words, number?, building?, town?, townLast?, postcode?, countryCode?}]`, where `words` is the name. */
 export const readingsOf = (words) =>
   [withCountry, withPostcode, withTown, withNumber].reduce(
     (readings, split) => readings.flatMap((reading) => [reading, ...split(reading)]),

@@ -11,11 +11,11 @@ import {
   scoreOf,
 } from './scores.js';
 import { nameKey, oneTypoAway, plainKey, typedKeys, wordsOf } from './spelling.js';
-import { NAMED } from './townIndex.js';
+import { CITY_POPULATION, NAMED } from './townIndex.js';
 
 const MAX_RESULTS = 10;
 const MAX_WORDS = 14;
-const MAX_READINGS = 24;
+const MAX_READINGS = 60;
 const MAX_TYPO_READINGS = 3;
 const TYPO_LENGTHS = { min: 4, max: 40 };
 const MAX_STREETS_ASKED = 40;
@@ -42,11 +42,12 @@ function weigh(found, reading, focus) {
   return weighed;
 }
 
-/** The name of a town is taken as a misspelling only of a larger one. */
+/** A small town's name may be a misspelling of a larger one. A city's is taken as meant. */
 function withoutUnlikelyTypos(found) {
   const named = found.filter(({ match }) => match.whole && !match.typo);
   const largest = Math.max(0, ...named.map(({ place }) => place.population));
-  return found.filter(({ place, match }) => !match.typo || place.population >= largest);
+  const least = largest >= CITY_POPULATION ? Infinity : largest;
+  return found.filter(({ place, match }) => !match.typo || place.population >= least);
 }
 
 function builtInTowns({ towns, focus }, readings) {
@@ -54,7 +55,10 @@ function builtInTowns({ towns, focus }, readings) {
     .filter(({ number }) => !number)
     .flatMap((reading) => {
       const plain = !reading.town;
-      const found = matchTowns(towns, reading.words, { begun: plain, typos: plain });
+      const found = matchTowns(towns, reading.words, {
+        begun: plain,
+        typos: plain && !/\d/.test(reading.words.join()),
+      });
       const capital = plain && towns.capitalOf(countryNamed(reading.words));
       if (capital) found.push({ place: capital, match: { how: NAMED.other, whole: true } });
       return weigh(withoutUnlikelyTypos(found), reading, focus);
@@ -80,10 +84,15 @@ async function importedPlaces({ db, focus }, readings, keysOf, typo) {
   });
 }
 
-const asTyped = (context, readings) =>
-  importedPlaces(context, readings, ({ words }) => [
-    ...new Set([...typedKeys(words), plainKey(words)]),
-  ]);
+async function asTyped(context, readings) {
+  const keys = new Map(
+    readings.map((each) => [each, [...typedKeys(each.words), plainKey(each.words)]]),
+  );
+  // Most readings are wrong, and one look at the index rules them out.
+  const known = await knownKeys(context.db, [...keys.values()].flat(), { whole: false });
+  const keysOf = (reading) => [...new Set(keys.get(reading))].filter((key) => known.has(key));
+  return importedPlaces(context, readings, keysOf);
+}
 
 /** Corrects the names of the readings that account for most of the query. */
 async function corrected(context, readings) {
@@ -94,8 +103,10 @@ async function corrected(context, readings) {
     .sort((a, b) => doubt(a) - doubt(b))
     .slice(0, MAX_TYPO_READINGS);
   for (const reading of likeliest) {
-    const variants = oneTypoAway(reading.words.join(' ')).map((text) => nameKey(text.split(' ')));
-    const known = [...(await knownKeys(context.db, [...new Set(variants)]))];
+    const variants = oneTypoAway(reading.words.join(' ')).map((text) =>
+      nameKey(text.match(/\S+/g)),
+    );
+    const known = [...(await knownKeys(context.db, variants, { whole: true }))];
     const found = await importedPlaces(context, [reading], () => known.slice(0, 8), true);
     if (found.length > 0) return found;
   }
@@ -107,7 +118,7 @@ async function withHouses(db, results) {
   const wanted = results.filter(({ reading }) => reading.number).slice(0, MAX_STREETS_ASKED);
   const houses = await findHouses(
     db,
-    wanted.map(({ place, reading }) => ({ street: place, number: reading.number })),
+    wanted.map(({ place, reading }) => ({ street: place, ...reading })),
   );
   const answered = wanted.map((result, index) => {
     const { place, reading, score } = result;
@@ -157,9 +168,10 @@ function namedTowns(readings) {
 export async function search(context, text) {
   const words = wordsOf(text).slice(0, MAX_WORDS);
   if (words.length === 0) return [];
-  const everyReading = readingsOf(words);
+  // Those that account for the most words come first.
+  const everyReading = readingsOf(words).sort((a, b) => a.words.length - b.words.length);
   const read = async (typos) =>
-    (await anchorReadings(context, everyReading, { typos })).slice(-MAX_READINGS);
+    (await anchorReadings(context, everyReading, { typos })).slice(0, MAX_READINGS);
 
   let readings = await read(false);
   const results = [...builtInTowns(context, readings), ...(await asTyped(context, readings))];

@@ -28,7 +28,8 @@ const longForms = (table) =>
   Object.entries(table).flatMap(([short, longs]) => longs.split(' ').map((long) => [long, short]));
 const WORDS = new Map(longForms(SHORT_WORDS));
 const ENDINGS = longForms(SHORT_ENDINGS);
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+// A dropped ß is two letters, and a dropped space is a typo too.
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz ', 'ss'];
 
 const toLatin = (text) => anyAscii(text.replace(/[ьъЬЪ]/g, '')).toLowerCase();
 const singleVowels = (text) => text.replace(/(?<=[aou])e|(?<=a)a/g, '');
@@ -69,7 +70,7 @@ export function partKeys(words) {
   const kept = significant(words);
   const parts = kept.slice(1, 5).map((_, index) => kept.slice(index + 1));
   if (kept.length > 2) parts.push([kept[0], kept.at(-1)]);
-  return parts.map(plainKey).filter((key) => key.length >= 4);
+  return parts.map(plainKey).filter((key) => key.length >= 3);
 }
 
 /** The keys of words whose last may be unfinished, as in "Hauptstra" or "Rue de l". */

@@ -8,9 +8,11 @@ import { readTownList } from './towns.js';
 
 const TOWNS_PER_TURN = 500;
 const SAME_TOWN_M = 20_000;
-const CITY_POPULATION = 50_000;
 const MAX_RINGS = 8;
 const GRID = createGrid(5);
+
+/** A town this large is known by its name alone. */
+export const CITY_POPULATION = 50_000;
 
 /** How a key belongs to a town. */
 export const NAMED = { own: 0, other: 1, part: 2 };
@@ -21,6 +23,7 @@ export const reachM = ({ population }) => 50 * Math.max(population, 300) ** 0.4;
 function keysOf(town, otherNames) {
   const words = wordsOf(town.name);
   const keys = new Map(partKeys(words).map((key) => [key, NAMED.part]));
+  if (words[0]?.length >= 5) keys.set(plainKey([words[0]]), NAMED.part);
   for (const key of plainKeysOf(otherNames)) keys.set(key, NAMED.other);
   return keys.set(nameKey(words), NAMED.own).set(plainKey(words), NAMED.own);
 }
