@@ -88,9 +88,10 @@ function saveRecords(tx, sourceId, records) {
  * nothing has changed.
  *
  * Call it once in a transaction, before other writes, so that callers cannot deadlock. An import
- * passes `bulk` instead: it runs alone, for minutes, and must not keep partners waiting.
+ * passes `bulk` instead: it runs alone, for minutes, and must not keep partners waiting. Its
+ * `counts` of `added`, `matched` and `updated` rows are raised.
  */
-export async function resolveLocations(tx, sourceId, rows, { bulk = false } = {}) {
+export async function resolveLocations(tx, sourceId, rows, { bulk = false, counts } = {}) {
   const records = new Map();
   for (const row of rows) if (!records.has(row.ref)) records.set(row.ref, toRecord(row));
   const unsettled = () =>
@@ -106,10 +107,16 @@ export async function resolveLocations(tx, sourceId, rows, { bulk = false } = {}
   const changed = unsettled();
   if (changed.length > 0) {
     const unplaced = () => changed.filter((record) => !record.locationId);
-    await matchRecords(tx, sourceId, unplaced(), sameRefs);
+    const unknown = unplaced();
+    await matchRecords(tx, sourceId, unknown, sameRefs);
     const touched = [...new Set(changed.flatMap((record) => record.locationId ?? []))];
     const firsts = unplaced();
     for (const record of firsts) record.locationId = randomUUID();
+    if (counts) {
+      counts.added += firsts.length;
+      counts.matched += unknown.length - firsts.length;
+      counts.updated += changed.length - unknown.length;
+    }
     await createLocations(tx, firsts);
     await saveRecords(tx, sourceId, changed);
     await mergeLocations(tx, bulk ? touched : await withoutHeld(tx, touched));

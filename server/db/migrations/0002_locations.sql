@@ -36,3 +36,25 @@ CREATE TABLE location_records (
 );
 CREATE INDEX ON location_records (location_id);
 CREATE INDEX ON location_records (strip, lng) WHERE strip IS NOT NULL;
+
+CREATE TABLE import_sources (
+  id text PRIMARY KEY,
+  name text NOT NULL,
+  url text,
+  licence text,
+  car_parks integer NOT NULL DEFAULT 0,
+  prices integer NOT NULL DEFAULT 0
+);
+
+-- The latest import of each file.
+CREATE TABLE import_files (
+  source_id text NOT NULL REFERENCES import_sources,
+  path text NOT NULL,
+  data_date date,
+  imported_at timestamptz NOT NULL,
+  -- Its car parks, and the id of its rows in the geocoder.
+  refs text[] NOT NULL,
+  places_id text,
+  report jsonb NOT NULL,
+  PRIMARY KEY (source_id, path)
+);
