@@ -84,6 +84,8 @@ CREATE TABLE sessions (
   attempts int NOT NULL DEFAULT 0
 );
 CREATE INDEX ON sessions (space_id, start) WHERE space_id IS NOT NULL;
+CREATE INDEX ON sessions (space_id, leave_by)
+  WHERE space_id IS NOT NULL AND state IN ('pending', 'active');
 CREATE INDEX ON sessions (host_id) WHERE host_id IS NOT NULL;
 CREATE INDEX ON sessions (user_id, seq);
 CREATE UNIQUE INDEX sessions_key ON sessions (user_id, idempotency_key);
