@@ -39,7 +39,7 @@ export function createGateway({ settings }) {
 
     /** The hold, or null if the gateway knows none by that reference. */
     async lookUp(reference) {
-      const answer = await call('GET', `/${reference}`);
+      const answer = await call('GET', `/${encodeURIComponent(reference)}`);
       return answer.status === 404 ? null : read(holdSchema, answer);
     },
 
