@@ -70,13 +70,15 @@ export function pinsOf(locations, offers, filters = {}) {
   const shown = locations
     .map((location) => ({ location, offers: sortOffers(byLocation.get(location.id)) }))
     .filter((pin) => locationPasses(pin.location, pin.offers, filters));
-  const lowest = cheapestTotals(shown.flatMap((pin) => pin.offers));
+  // A shop's free car park is no bargain for somebody who is not its customer.
+  const isForAll = ({ location }) => !location.customersOnly;
+  const lowest = cheapestTotals(shown.filter(isForAll).flatMap((pin) => pin.offers));
   return shown.map((place) => {
     const offer = place.offers.find(hasTotal) ?? null;
     const pin = {
       ...place,
       offer,
-      isCheapest: offer !== null && isCheapest(offer, lowest),
+      isCheapest: offer !== null && isForAll(place) && isCheapest(offer, lowest),
       isGreen: Boolean(offer?.isGreen),
       isPrivate: place.location.source === 'host',
     };

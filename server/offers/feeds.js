@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { NoAnswer } from '../http/outbound.js';
 import { boundsOfArea } from './grid.js';
 import { storeArea } from './storeFeed.js';
+import { within } from './within.js';
 
 const FRESH_FOR_MS = 15 * MINUTE_MS;
 const CLOCK_SKEW_MS = MINUTE_MS;
@@ -17,12 +18,6 @@ const MAX_WAIT_MS = 10_000;
 export function isFresh(fetchedMs, nowMs) {
   const age = nowMs - fetchedMs;
   return age < FRESH_FOR_MS && age > -CLOCK_SKEW_MS;
-}
-
-function within(ms, promise, fallback) {
-  let timer;
-  const late = new Promise((resolve) => (timer = setTimeout(resolve, ms, fallback)));
-  return Promise.race([promise, late]).finally(() => clearTimeout(timer));
 }
 
 export function createFeeds({ db, clock, log, partners, changes }) {

@@ -53,3 +53,6 @@ function squaresAround(centre, radiusM, side) {
 
 export const cellsAround = (centre, radiusM) => squaresAround(centre, radiusM, 1);
 export const areasAround = (centre, radiusM) => squaresAround(centre, radiusM, AREA_SIDE);
+
+/** Counts are kept for squares of 2, 4, 8 … cells a side. At this level a few hold all Europe. */
+export const TOP_LEVEL = 11;

@@ -1,5 +1,6 @@
 // The terms on which an offer can be bought. Nothing here reads a cache.
 import { isDeepStrictEqual } from 'node:util';
+import { NoAnswer } from '../http/outbound.js';
 import { Refusal, conflict, found } from '../http/refusal.js';
 import { readLocation, tariffAt } from './catalogue.js';
 import { isFresh } from './feeds.js';
@@ -19,8 +20,7 @@ const providerOf = ({ providerId, providerName, providerKind, demo }) => ({
   demo,
 });
 
-const isCurrent = (stored, now) =>
-  stored.onSale && isFresh(stored.fetchedAt, now) && stored.validUntil >= now;
+const isValid = (stored, now) => stored.onSale && stored.validUntil >= now;
 
 const hasTerms = (stored, { zoneCode, currency, isGreen, tariff }) =>
   isDeepStrictEqual(
@@ -36,7 +36,8 @@ export function createSale({ db, clock, partners }) {
     const provider = providerOf(stored);
     const fetchedAt = clock.now();
     const current = await partners.currentOffer(provider.id, boundsOfArea(stored.area), stored.ref);
-    if (current && hasTerms(stored, current) && isCurrent(stored, fetchedAt)) return stored;
+    const isCurrent = isValid(stored, fetchedAt) && isFresh(stored.fetchedAt, fetchedAt);
+    if (isCurrent && current && hasTerms(stored, current)) return stored;
     await storeOffer(db, { provider, stored, current, fetchedAt });
     if (!current) throw gone();
     // The terms are the partner's own answer, even if an older one has been stored since.
@@ -46,19 +47,26 @@ export function createSale({ db, clock, partners }) {
 
   /**
    * `{offer, location, provider}`, with the place's opening hours in the tariff and the operator's
-   * Green marks applied. The partner is asked if its offer is stale, and always with `fresh`.
+   * Green marks applied. With `fresh` the partner is asked, and must answer. Without, it is asked
+   * only about an offer that has lapsed, and the stored terms stand if it does not answer.
+   * `stored` gives the last known terms without asking, for the record of a session that failed.
    */
-  async function forSale(offerId, { fresh = false } = {}) {
+  async function forSale(offerId, { fresh = false, stored: asStored = false } = {}) {
     let stored = await readOffer(offerId);
     if (stored.providerKind === 'published') {
       throw new Refusal(422, 'not_bookable', 'This price is paid on site, not in the app.');
     }
     if (!stored.active) throw gone();
-    if (stored.providerKind === 'partner' && (fresh || !isCurrent(stored, clock.now()))) {
-      stored = await askAgain(stored);
+    const mayAsk = stored.providerKind === 'partner' && !asStored;
+    if (mayAsk && (fresh || !isValid(stored, clock.now()))) {
+      try {
+        stored = await askAgain(stored);
+      } catch (error) {
+        if (fresh || !(error instanceof NoAnswer)) throw error;
+      }
     }
     const location = await readLocation(db, stored.locationId);
-    if (!location || !stored.onSale) throw gone();
+    if (!location || !(stored.onSale || asStored)) throw gone();
     const { id, ref, providerId, zoneCode, currency, isGreen } = stored;
     const tariff = tariffAt(location, stored.tariff);
     return {

@@ -25,7 +25,7 @@ const BREAK_MS = 10_000;
 const BREAKER_STATES = { [CircuitState.Open]: 'open', [CircuitState.HalfOpen]: 'half_open' };
 
 export async function createPartners(platform) {
-  const { addressOf, ...directory } = await openDirectory(platform);
+  const directory = await openDirectory(platform);
   const health = createHealth(platform);
   const breakers = new Map();
 
@@ -41,7 +41,7 @@ export async function createPartners(platform) {
   }
 
   async function call(providerId, path, schema, { timeoutMs = SESSION_DEADLINE_MS, ...request }) {
-    const address = addressOf(providerId);
+    const address = directory.addressOf(providerId);
     if (!address) throw new NoAnswer('The partner is not configured');
     const began = performance.now();
     try {
