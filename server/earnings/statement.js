@@ -31,7 +31,9 @@ export async function yearlyStatement(db, hostId, year) {
   const quarters = groupsOf(days, (row) => quarterOf(row) + row.spaceId + row.currency)
     .map((rows) => ({ quarter: quarterOf(rows[0]), ...spaces.get(rows[0].spaceId), rows }))
     .sort((a, b) => a.quarter.localeCompare(b.quarter) || a.title.localeCompare(b.title, 'en'));
-  const currencies = groupsOf(days, (row) => row.currency);
+  const currencies = groupsOf(days, (row) => row.currency).sort(([a], [b]) =>
+    a.currency.localeCompare(b.currency),
+  );
   return toCsv([
     HEADER,
     ...quarters.map((row) => [year, row.quarter, row.title, row.address, ...figureCells(row.rows)]),

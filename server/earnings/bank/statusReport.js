@@ -52,10 +52,12 @@ const textOf = (element, name) => all(element, name)[0]?.text.trim().slice(0, MA
 
 function statementOf(element, referenceName, statusName) {
   const reasons = all(element, 'StsRsnInf').flatMap((info) => all(info, 'Rsn'));
+  const status = textOf(element, statusName)?.toUpperCase() ?? null;
+  if (status && !/^[A-Z]{4}$/.test(status)) throw unreadable(`"${status}" is not a status.`);
   return {
     // Some banks give references back in capitals.
     reference: textOf(element, referenceName)?.toLowerCase() ?? '',
-    status: textOf(element, statusName)?.toUpperCase() ?? null,
+    status,
     codes: reasons.flatMap((reason) => textOf(reason, 'Cd') ?? textOf(reason, 'Prtry') ?? []),
   };
 }
@@ -65,7 +67,9 @@ function statementOf(element, referenceName, statusName) {
  * has the same three, and `transfers` that have them too.
  */
 export function readStatusReport(bytes) {
-  const reports = readReports(new TextDecoder().decode(bytes).trimStart());
+  const xml = new TextDecoder().decode(bytes).trimStart();
+  if (!xml) throw unreadable('the file is empty.');
+  const reports = readReports(xml);
   if (reports.length === 0) throw unreadable('it holds no payment status report.');
   if (reports.length > 1) throw unreadable('it holds several reports. Upload one at a time.');
   const [group] = all(reports[0], 'OrgnlGrpInfAndSts');
