@@ -1,10 +1,11 @@
 import { ParkingDetailScreen } from '../../screens/parking/ParkingDetailScreen';
+import { jsonParam } from '../../utils/map/jsonParam';
 
 export default [
   {
     name: 'ParkingDetail',
     component: ParkingDetailScreen,
     path: 'places/:locationId',
-    parse: { durationMinutes: Number },
+    ...jsonParam('from', { durationMinutes: Number }),
   },
 ];

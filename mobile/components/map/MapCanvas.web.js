@@ -1,0 +1,67 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useGround } from '../../hooks/map/useGround';
+import { MapCredits } from './MapCredits';
+import { createBrowserMap } from './web/browserMap';
+
+const NO_PINS = [];
+
+/** The browser's twin of the phone's map, with the same props. */
+export function MapCanvas({
+  focus,
+  onViewChange,
+  label,
+  pins = NO_PINS,
+  onPinPress,
+  position,
+  destination,
+  credits = [],
+  top = 0,
+  bottom = 0,
+}) {
+  const { t } = useTranslation('map');
+  const element = useRef(null);
+  const listeners = useRef(null);
+  const [map, setMap] = useState(null);
+  const [view, setView] = useState(null);
+  const ground = useGround(view);
+
+  useLayoutEffect(() => {
+    listeners.current = { onViewChange, onPinPress };
+  });
+
+  useLayoutEffect(() => {
+    const created = createBrowserMap(element.current, {
+      onPinPress: (id) => listeners.current.onPinPress?.(id),
+      onRest(next) {
+        setView(next);
+        listeners.current.onViewChange?.(next);
+      },
+    });
+    setMap(created);
+    return created.remove;
+  }, []);
+
+  useLayoutEffect(() => map?.setCovered(top, bottom), [map, top, bottom]);
+  useLayoutEffect(() => map?.moveTo(focus), [map, focus]);
+  useLayoutEffect(() => map?.showPins(pins), [map, pins]);
+  useEffect(() => map?.showTiles(ground.tileUrl), [map, ground.tileUrl]);
+  useEffect(() => map?.showBasemap(ground.basemap), [map, ground.basemap]);
+  useEffect(() => map?.showPosition(position), [map, position]);
+  useEffect(
+    () => map?.showDestination(destination, (minutes) => t('walk', { minutes })),
+    [map, destination, t],
+  );
+
+  return (
+    <View style={styles.frame}>
+      <div ref={element} className="kw-map" role="group" aria-label={label ?? t('title')} />
+      <MapCredits credits={[...credits, ...ground.credits]} bottom={bottom} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,53 @@
+import { sortPins } from '@kerbwise/rules/ranking';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { spreadPins } from '../../utils/map/pinLayout';
+import { usePriceWords } from './usePriceWords';
+
+const TONES = { cheapest: 'cheapest', green: 'green', private: 'private', priced: 'plain' };
+const MARKS = [
+  { name: 'cheapest', glyph: 'star', applies: (match) => match.isCheapest },
+  { name: 'green', glyph: 'leaf', applies: (match) => match.isGreen },
+  { name: 'private', glyph: 'home', applies: (match) => match.isPrivate },
+  { name: 'charging', glyph: 'flash', applies: (match) => match.location.hasEvCharging },
+];
+
+const marksOf = (match) => MARKS.filter(({ applies }) => applies(match));
+const shownOffer = ({ offer, offers }) => offer ?? offers[0];
+
+function pinOf(match, words, grey) {
+  const { id, lat, lng } = match.location;
+  // A host's space keeps its bubble while it is full or closed, since it can be booked for later.
+  if (!match.offer && !match.isPrivate) {
+    return { id, lat, lng, match, shape: 'quiet', tone: 'quiet', text: 'P', glyphs: [] };
+  }
+  return {
+    id,
+    lat,
+    lng,
+    match,
+    shape: 'bubble',
+    tone: grey ? 'offline' : (TONES[match.kind] ?? 'quiet'),
+    text: match.offer ? words.short(match.offer) : words.total(shownOffer(match)),
+    glyphs: marksOf(match).map(({ glyph }) => glyph),
+  };
+}
+
+/** Pins for as many of the `matches` as fit at a zoom, the cheapest first. */
+export function usePricePins(matches, zoom, grey) {
+  const { t } = useTranslation('map');
+  const words = usePriceWords();
+  return useMemo(() => {
+    const tags = Object.fromEntries(MARKS.map(({ name }) => [name, t(`tags.${name}`)]));
+    const offline = grey ? [t('tags.offline')] : [];
+    const labelOf = (match) =>
+      [
+        match.location.name,
+        words.total(shownOffer(match)),
+        ...marksOf(match).map(({ name }) => tags[name]),
+        ...offline,
+      ].join(', ');
+    const wanted = sortPins(matches, 'price').map((match) => pinOf(match, words, grey));
+    return spreadPins(wanted, zoom).map(({ match, ...pin }) => ({ ...pin, label: labelOf(match) }));
+  }, [matches, zoom, grey, words, t]);
+}

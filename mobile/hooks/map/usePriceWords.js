@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
+
+/** How a price is put into words, wherever a place or an offer is shown. */
+export function usePriceWords() {
+  const { t } = useTranslation('map');
+  const format = useFormat();
+  return useMemo(() => {
+    const free = t('price.free');
+    const amount = ({ totalMinor, currency }) =>
+      totalMinor === 0 ? free : format.money(totalMinor, currency);
+    const isCeiling = (offer) => !offer.exact && offer.totalMinor > 0;
+
+    /** An offer's total or why it has none. Without an offer the price is unknown. */
+    function total(offer) {
+      if (!offer) return t('price.unknown');
+      if (offer.totalMinor === null) return t(`price.${offer.refusal}`);
+      return isCeiling(offer) ? t('price.upTo', { amount: amount(offer) }) : amount(offer);
+    }
+
+    return {
+      total,
+      short: (offer) => (isCeiling(offer) ? `≤ ${amount(offer)}` : amount(offer)),
+      provider: (offer) => (offer.providerKind === 'private' ? t('host') : offer.providerName),
+    };
+  }, [t, format]);
+}
