@@ -16,7 +16,7 @@ const BUSY_PAUSE_MS = 100;
 
 const endsAt = (session, end) => session.plannedEnd?.getTime() === end.getTime();
 
-export function createExtend({ db, clock, partners, spaces, money, store, worker }) {
+export function createExtend({ db, clock, partners, spaces, money, track, worker }) {
   /** The fields of a session that runs to a later end, with the whole stay priced again. */
   function extendedTo(session, end) {
     if (session.state !== 'active' || clock.now() >= firmEnd(session)) throw notActive();
@@ -73,9 +73,15 @@ export function createExtend({ db, clock, partners, spaces, money, store, worker
   async function attempt(id, end) {
     const { session, extension } = await reserve(id, end);
     if (!extension) return { session };
-    const tracked = store.track(session);
+    const tracked = track(session);
     const failure = await askUpstream(tracked, extension);
-    const accepted = { ...extension, extendingFrom: null, extendedAt: clock.now(), ...RELEASED };
+    const accepted = {
+      ...extension,
+      extendingFrom: null,
+      extendedAt: clock.now(),
+      paymentRefused: false,
+      ...RELEASED,
+    };
     const after = await tracked.update((current) => {
       if (!current.extendingFrom || current.leaveBy - end !== 0) return null;
       return failure ? withoutExtension(current) : accepted;

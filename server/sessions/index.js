@@ -7,13 +7,13 @@ import { operatorRoutes } from './operatorRoutes.js';
 import { createQuotes } from './quotes.js';
 import { sessionRoutes } from './routes.js';
 import { createStart } from './start.js';
-import { createStore } from './store.js';
+import { createTrack } from './track.js';
 import { createWorker } from './worker.js';
 
 export function createSessions(context) {
   // Each part is built on those before it.
   const parts = { ...context };
-  parts.store = createStore(parts);
+  parts.track = createTrack(parts);
   parts.money = createMoney(parts);
   parts.advance = createAdvance(parts);
   parts.worker = createWorker(parts);

@@ -26,7 +26,7 @@ export const newPayment = (amountMinor) => ({
 });
 
 /** What the gateway's answer changes. One that a later answer has overtaken changes nothing. */
-function answered(session, asked, hold) {
+function answered(session, asked, hold, endsDoubt) {
   const { payment } = session;
   if (payment.id !== asked.id) return null;
   if (hold.state === 'captured') {
@@ -43,19 +43,19 @@ function answered(session, asked, hold) {
   if (!isLive(payment) || payment.version !== asked.version) return null;
   const { id: gatewayRef, amountMinor, expiresAt } = hold;
   const state = PAYMENT_STATES[hold.state];
-  return { payment: { ...payment, state, gatewayRef, amountMinor, expiresAt } };
+  const inDoubt = payment.inDoubt && !endsDoubt;
+  return { payment: { ...payment, state, gatewayRef, amountMinor, expiresAt, inDoubt } };
 }
 
 export function createMoney({ gateway, clock }) {
-  /** Makes a call about the session's payment and stores the answer. False if the card said no. */
+  /** Makes a call about the session's payment and records the answer. False if the card said no. */
   async function ask(tracked, call, { endsDoubt } = {}) {
     const asked = tracked.session.payment;
     const { hold, declined } = await call(asked.id, asked);
-    await tracked.update((session) => {
-      const changes = answered(session, asked, hold);
-      if (changes && endsDoubt) changes.payment.inDoubt = false;
-      return changes;
-    });
+    const decide = (session) => answered(session, asked, hold, endsDoubt);
+    // Asking again gives the same answer. But a hold's end is stored before another can be opened.
+    if (['held', 'captured'].includes(hold.state)) tracked.note(decide);
+    else await tracked.update(decide);
     return !declined;
   }
 

@@ -33,8 +33,10 @@ export const forHost = (session) => ({
   actualEnd: session.actualEnd,
 });
 
-const common = (session) => ({
-  ...forHost(session),
+// Assigned, since spreading into an object this wide is many times slower, and pages have hundreds.
+const common = (session) => Object.assign(details(session), forHost(session));
+
+const details = (session) => ({
   userId: session.userId,
   vehicleId: session.vehicleId,
   vehicleCountry: session.vehicleCountry,
@@ -73,12 +75,12 @@ const common = (session) => ({
   estimatedCo2Kg: gramsToKg(session.estimatedCo2Grams),
 });
 
-export const forOperator = (session) => ({
-  ...common(session),
-  refunds: refundsOf(session, true),
-  stopLate: session.stopLate,
-  gatewayRef: session.payment?.gatewayRef ?? null,
-});
+export const forOperator = (session) =>
+  Object.assign(common(session), {
+    refunds: refundsOf(session, true),
+    stopLate: session.stopLate,
+    gatewayRef: session.payment?.gatewayRef ?? null,
+  });
 
 /** Only a driver whose booking stands sees how to get in. */
 const hasAccess = (session) => session.spaceId && isOpen(session) && !isStarting(session);
@@ -86,9 +88,10 @@ const hasAccess = (session) => session.spaceId && isOpen(session) && !isStarting
 export async function forDriver(spaces, sessions) {
   const spaceIds = sessions.filter(hasAccess).map((session) => session.spaceId);
   const notes = spaceIds.length > 0 ? await spaces.accessNotes(spaceIds) : null;
-  return sessions.map((session) => ({
-    ...common(session),
-    refunds: refundsOf(session, false),
-    accessNotes: (hasAccess(session) && notes.get(session.spaceId)) || null,
-  }));
+  return sessions.map((session) =>
+    Object.assign(common(session), {
+      refunds: refundsOf(session, false),
+      accessNotes: (hasAccess(session) && notes.get(session.spaceId)) || null,
+    }),
+  );
 }

@@ -144,7 +144,7 @@ export function createQuotes({ db, clock, settings, offers, spaces }) {
   }
 
   const quote = async (userId, request) =>
-    quoteFor(stayOn(await offers.forSale(request.offerId, { fresh: false }), request), userId);
+    quoteFor(stayOn(await offers.forSale(request.offerId), request), userId);
 
   return { stayOn, admit, quoteFor, quote };
 }

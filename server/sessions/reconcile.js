@@ -117,10 +117,12 @@ const OVERLAPS = `
   SELECT 'car is in one place', id, format('%s sessions at once', peak)
   FROM (${peaksBy('vehicle_id')}) peaks WHERE peak > 1`;
 
+export const findOverlaps = (db) => db.many(OVERLAPS);
+
 export async function findSessionFaults(db, gateway) {
   return [
     ...(await sessionFaults(db)),
     ...(await gatewayFaults(db, gateway)),
-    ...(await db.many(OVERLAPS)),
+    ...(await findOverlaps(db)),
   ];
 }

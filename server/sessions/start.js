@@ -15,14 +15,14 @@ import { isStarting } from './schedule.js';
 import { firstClash, insertSession, sessionByKey } from './store.js';
 import { RELEASED } from './worker.js';
 
-export function createStart({ db, offers, partners, quotes, money, store, worker }) {
+export function createStart({ db, offers, partners, quotes, money, track, worker }) {
   /** The provider's terms at this moment. If it is silent, the stored ones name what failed. */
   async function currentSale(offerId) {
     try {
       return { sale: await offers.forSale(offerId, { fresh: true }) };
     } catch (error) {
       if (!(error instanceof NoAnswer)) throw error;
-      return { sale: await offers.forSale(offerId, { fresh: false }), silent: true };
+      return { sale: await offers.forSale(offerId, { stored: true }), silent: true };
     }
   }
 
@@ -110,7 +110,7 @@ export function createStart({ db, offers, partners, quotes, money, store, worker
     const session = await worker.inTurn(identity.id, async () => {
       const { session, offerRef } = await reserve(identity, request);
       if (!isStarting(session)) return session;
-      const tracked = store.track(session);
+      const tracked = track(session);
       const outcome = await askUpstream(tracked, offerRef);
       return tracked.update((current) => isStarting(current) && outcome);
     });

@@ -13,7 +13,6 @@ const CHANGING = words(`
   waitUntil worker attempts`);
 const WRITTEN = [...FIXED, ...CHANGING];
 const JSON_FIELDS = new Set(words('place tariff lines refunds'));
-const LEDGER_FIELDS = words('actualEnd capturedMinor refundedMinor co2Grams');
 
 const BLANK = {
   ...Object.fromEntries(WRITTEN.map((field) => [field, null])),
@@ -71,8 +70,12 @@ export const findSession = (db, clause, values) => db.one(`${SELECT} WHERE ${cla
 
 export const sessionById = (db, id) => findSession(db, 'id = $1', [id]);
 
-export const sessionByKey = (db, userId, key) =>
-  findSession(db, 'user_id = $1 AND idempotency_key = $2', [userId, key]);
+/** Most keys are new, and a narrow query finds that out faster. */
+export async function sessionByKey(db, userId, key) {
+  const byKey = 'SELECT id FROM sessions WHERE user_id = $1 AND idempotency_key = $2';
+  const known = await db.one(byKey, [userId, key]);
+  return known && sessionById(db, known.id);
+}
 
 /** The earliest open session of a car that overlaps a span of time. */
 export const firstClash = (db, { userId, vehicleId }, from, until) =>
@@ -101,57 +104,4 @@ export async function writeSession(db, before, changes) {
     ...valuesOf(session, CHANGING),
   ]);
   return saved ? { ...session, ...saved } : null;
-}
-
-function movesLedgers(before, changes) {
-  const { state, hostId, isGreen } = { ...before, ...changes };
-  const moves = (field) => field in changes && changes[field] !== before[field];
-  return state === 'ended' && (hostId || isGreen) && LEDGER_FIELDS.some(moves);
-}
-
-function newsForHost(before, changes) {
-  if (!before.hostId) return null;
-  if (changes.confirmed) return 'booked';
-  return changes.cancelledBy === 'driver' ? 'cancelled' : null;
-}
-
-export function createStore({ db, spaces, earnings, climate }) {
-  /** Writes a change together with what it means for the ledgers and the host, if anything. */
-  function write(before, changes) {
-    const ledgers = movesLedgers(before, changes);
-    const kind = newsForHost(before, changes);
-    if (!ledgers && !kind) return writeSession(db, before, changes);
-    return db.transaction(async (tx) => {
-      const session = await writeSession(tx, before, changes);
-      if (!session) return null;
-      const { id: sessionId, hostId, spaceId, isGreen } = session;
-      if (kind) await spaces.tellHost(tx, { hostId, spaceId, sessionId, kind });
-      if (ledgers && hostId) await earnings.recordSession(tx, session);
-      if (ledgers && isGreen) await climate.recordSession(tx, session);
-      return session;
-    });
-  }
-
-  /**
-   * Keeps the latest known `session` through a series of changes. `update(decide)` stores what
-   * `decide(session)` gives, if anything, and asks it again when somebody else wrote first.
-   */
-  function track(session) {
-    const tracked = {
-      session,
-      async update(decide) {
-        for (;;) {
-          const before = tracked.session;
-          const changes = decide(before);
-          if (!changes) return before;
-          const saved = await write(before, changes);
-          tracked.session = saved ?? (await sessionById(db, before.id));
-          if (saved) return saved;
-        }
-      },
-    };
-    return tracked;
-  }
-
-  return { track };
 }

@@ -14,7 +14,7 @@ const PATIENCE_MS = 2000;
 
 export const RELEASED = { worker: null, waitUntil: null };
 
-export function createWorker({ db, clock, settings, log, store, advance }) {
+export function createWorker({ db, clock, settings, log, track, advance }) {
   const me = randomUUID();
   const leaseMs = 3 * settings.gatewayTimeoutMs + LEASE_SLACK_MS;
   const queues = new Map();
@@ -44,7 +44,7 @@ export function createWorker({ db, clock, settings, log, store, advance }) {
   function work(id, known) {
     const fresh = queues.has(id) ? null : known;
     return inTurn(id, async () => {
-      const tracked = store.track(fresh ?? (await sessionById(db, id)));
+      const tracked = track(fresh ?? (await sessionById(db, id)));
       const claimed = await tracked.update(
         (session) =>
           session.worker !== me && isFree(session) && isDue(session, clock.now()) && lease(),
@@ -71,7 +71,7 @@ export function createWorker({ db, clock, settings, log, store, advance }) {
 
   /** Stores what `decide(session)` gives, if anything, and follows it up. */
   async function change(session, decide) {
-    const changed = await store.track(session).update((current) => {
+    const changed = await track(session).update((current) => {
       const changes = decide(current);
       return changes && isFree(current) ? { ...changes, ...lease() } : changes;
     });
@@ -88,12 +88,13 @@ export function createWorker({ db, clock, settings, log, store, advance }) {
     return session;
   }
 
+  // Latest first, so that ends and renewals do not queue behind retries during an outage.
   const claimDue = (sweepBegan) =>
     db.one(
       `UPDATE sessions SET worker = $3, wait_until = $4, revision = revision + 1
        WHERE id = (
          SELECT id FROM sessions WHERE due_at <= $1 AND (wait_until IS NULL OR wait_until < $2)
-         ORDER BY due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+         ORDER BY due_at DESC LIMIT 1 FOR UPDATE SKIP LOCKED)
        RETURNING id`,
       [clock.now(), sweepBegan, me, lease().waitUntil],
     );

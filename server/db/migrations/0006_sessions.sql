@@ -91,7 +91,7 @@ CREATE INDEX ON sessions (user_id, seq);
 CREATE UNIQUE INDEX sessions_key ON sessions (user_id, idempotency_key);
 CREATE INDEX ON sessions (user_id) WHERE state IN ('pending', 'active');
 CREATE INDEX ON sessions (user_id) WHERE payment_refused AND state = 'ended';
-CREATE INDEX ON sessions (due_at) WHERE due_at IS NOT NULL;
+CREATE INDEX ON sessions (due_at, wait_until) WHERE due_at IS NOT NULL;
 CREATE INDEX ON sessions (seq);
 CREATE INDEX ON sessions (seq) WHERE stop_late;
 CREATE INDEX ON sessions (replace(plate, '-', ''), seq);

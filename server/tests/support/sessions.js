@@ -35,3 +35,14 @@ export async function gatewayBooks(server, currency) {
     refunded: books.refundedMinor[currency] ?? 0,
   };
 }
+
+/** Every session of a driver, newest first. */
+export async function allSessions(driver) {
+  const sessions = [];
+  for (let after = ''; after !== null;) {
+    const { items, nextCursor } = await driver.ok.get(`/sessions?limit=200${after}`);
+    sessions.push(...items);
+    after = nextCursor && `&cursor=${nextCursor}`;
+  }
+  return sessions;
+}
