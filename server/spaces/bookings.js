@@ -21,7 +21,8 @@ const bookingSchema = z
 
 const selection = (condition, order) => `
   SELECT id, plate, state, start, planned_end, leave_by, actual_end FROM sessions
-  WHERE space_id = $1 AND ${condition} AND strpos(replace(plate, '-', ''), $2) > 0
+  WHERE space_id = $1 AND confirmed AND ${condition}
+    AND strpos(replace(plate, '-', ''), $2) > 0
   ORDER BY ${order} LIMIT $3`;
 const UPCOMING = selection(HOLDS_PLACE, 'start, id');
 const PAST = selection("state IN ('ended', 'cancelled')", 'start DESC, id');

@@ -9,11 +9,13 @@ import { readSpace } from './store.js';
 const FIELD_REFUSALS = ['invalid_input', 'outside_coverage', 'unknown_photo'];
 
 const OWN_SPACES = `
-  SELECT spaces.*, booked.* FROM spaces, LATERAL (
-    SELECT count(*) FILTER (WHERE state = 'active') AS parked_now,
-           count(*) FILTER (WHERE state = 'pending') AS upcoming
-    FROM sessions WHERE space_id = spaces.id AND ${HOLDS_PLACE}) booked
-  WHERE host_id = $1 AND deleted_at IS NULL ORDER BY number DESC`;
+  WITH own AS (SELECT * FROM spaces WHERE host_id = $1 AND deleted_at IS NULL),
+  booked AS (
+    SELECT space_id, count(*) FILTER (WHERE state = 'active') AS active, count(*) AS open
+    FROM sessions WHERE space_id = ANY(ARRAY(SELECT id FROM own)) AND confirmed AND ${HOLDS_PLACE}
+    GROUP BY space_id)
+  SELECT own.*, coalesce(active, 0) AS parked_now, coalesce(open - active, 0) AS upcoming
+  FROM own LEFT JOIN booked ON space_id = own.id ORDER BY number DESC`;
 
 export function hostRoutes({ db, editing, present: { forHost } }) {
   const step = (name, summary, refusals) => ({

@@ -55,8 +55,6 @@ export function createOccupancy({ db, clock }) {
         throw new Refusal(422, 'own_space', 'You cannot book your own space.');
       }
       const wish = wishOf(stay);
-      // The host may since have closed hours that a running stay has behind it.
-      if (sessionId) wish.startMs = Math.max(wish.startMs, clock.now());
       const stays = await staysBetween(tx, spaceId, wish.startMs, wishedUntil(wish), sessionId);
       const { refusal, leaveByMs } = fitStay(space, stays, wish);
       if (!refusal) return { hostId: space.hostId, leaveBy: new Date(leaveByMs) };

@@ -5,7 +5,6 @@ import { api } from '../../api/client.js';
 import { ActionButton, Card, Page, Table, Tabs } from '../../components/index.js';
 import { dateTime, money } from '../../format.js';
 import { usePagedResource } from '../../hooks/index.js';
-import './spaces.css';
 
 const Lines = ({ first, second }) => (
   <>
@@ -21,9 +20,7 @@ export function ReportsPage() {
   const columns = [
     {
       header: t('reports.problem'),
-      cell: ({ text, createdAt }) => (
-        <Lines first={<span className="as-typed">{text}</span>} second={dateTime(createdAt)} />
-      ),
+      cell: ({ text, createdAt }) => <Lines first={text} second={dateTime(createdAt)} />,
     },
     {
       header: t('reports.driver'),

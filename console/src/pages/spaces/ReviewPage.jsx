@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Loaded, Page, SearchBox, Tabs } from '../../components/index.js';
 import { usePagedResource } from '../../hooks/index.js';
 import { SpaceCard } from './SpaceCard.jsx';
-import './spaces.css';
 
 const STATUSES = ['review', 'live', 'paused', 'rejected'];
 

@@ -53,7 +53,7 @@ export function SpaceCard({ space }) {
           {space.photoLinks.map(({ id, small, large }, index) => (
             <a key={id} href={`/api${large}`} target="_blank" rel="noreferrer">
               <img
-                className="space-photo"
+                className="photo"
                 src={`/api${small}`}
                 loading="lazy"
                 alt={t('space.photo', { number: index + 1, title: space.title })}
@@ -76,10 +76,7 @@ export function SpaceCard({ space }) {
           { label: t('space.hours'), value: describeHours(space, t) },
           { label: t('space.submitted'), value: dateTime(space.submittedAt) },
           { label: t('space.reason'), value: space.rejectionReason },
-          {
-            label: t('space.rules'),
-            value: space.rules && <span className="as-typed">{space.rules}</span>,
-          },
+          { label: t('space.rules'), value: space.rules },
         ]}
       />
     </Card>
