@@ -24,7 +24,7 @@ export function createFeeds({ db, clock, log, partners, changes }) {
   // Area → Map of provider id → when it last answered.
   const answered = new LRUCache({ max: REMEMBERED_AREAS, memoMethod: () => new Map() });
   const calls = new Map();
-  const storing = pLimit(STORES_AT_ONCE);
+  const storing = pLimit(db.embedded ? 1 : STORES_AT_ONCE);
   let listing = null;
 
   changes.onChange((cells) => {

@@ -71,6 +71,8 @@ export async function createPartners(platform) {
 
     /** The good offers in a box. Only this call has a breaker: sessions' calls are always tried. */
     async offersIn(providerId, bounds) {
+      // A stand-in shares our database, and waiting for that must not count against it.
+      await directory.addressOf(providerId)?.prepare?.(bounds);
       // The breaker can make a call wait for its trial call, which comes out of the same deadline.
       const deadline = performance.now() + AREA_DEADLINE_MS;
       const ask = () => {
