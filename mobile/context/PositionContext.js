@@ -32,6 +32,8 @@ export function PositionProvider({ children }) {
   const locate = useCallback(async (prompt = 'always') => {
     const found = (fix) => setState({ status: 'found', position: pointOf(fix) });
     const lost = () => setState((last) => (last.position ? last : { ...last, status: 'lost' }));
+    if (prompt === 'always')
+      setState((last) => (last.status === 'lost' ? { ...last, status: 'asking' } : last));
     clearTimeout(patience.current);
     patience.current = setTimeout(lost, PATIENCE_MS);
     try {

@@ -22,13 +22,14 @@ function regionOf(focus, size) {
 }
 
 /**
- * The map, filling its parent. It moves whenever `focus` (`{lat, lng, zoom}`) is a new object, and
- * tells `onViewChange` each view at which it comes to rest. `top` and `bottom` are how much of it
- * lies under bars: the view, and so its centre, is what remains.
+ * The map, filling its parent. It moves whenever `focus` (`{lat, lng, zoom}`) is a new object, tells
+ * `onViewChange` each view at which it comes to rest, and `onTouch` when the user takes hold of it.
+ * `top` and `bottom` are how much of it lies under bars: the view, and its centre, is what remains.
  */
 export function MapCanvas({
   focus,
   onViewChange,
+  onTouch,
   label,
   pins = [],
   onPinPress,
@@ -45,12 +46,11 @@ export function MapCanvas({
   const size = frame && { width: frame.width, height: Math.max(1, frame.height - top - bottom) };
 
   useEffect(() => {
-    if (!size || shownFocus.current === focus) return;
-    // The first view is told at once, so that prices load while the map does.
-    if (!shownFocus.current) onViewChange?.(viewOf(focus, size));
-    else if (ready) map.current.animateToRegion(regionOf(focus, size), MOVE_MS);
-    else return;
+    if (!size || shownFocus.current === focus || (shownFocus.current && !ready)) return;
+    if (shownFocus.current) map.current.animateToRegion(regionOf(focus, size), MOVE_MS);
     shownFocus.current = focus;
+    // Told at once, so that prices load while the map is on its way.
+    onViewChange?.(viewOf(focus, size));
   });
 
   function handleRest({ latitude, longitude, longitudeDelta }) {
@@ -82,6 +82,7 @@ export function MapCanvas({
           pitchEnabled={false}
           toolbarEnabled={false}
           moveOnMarkerPress={false}
+          onPanDrag={onTouch}
           onMapReady={() => setReady(true)}
           onRegionChangeComplete={handleRest}
         >

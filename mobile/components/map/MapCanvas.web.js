@@ -11,6 +11,7 @@ const NO_PINS = [];
 export function MapCanvas({
   focus,
   onViewChange,
+  onTouch,
   label,
   pins = NO_PINS,
   onPinPress,
@@ -56,7 +57,15 @@ export function MapCanvas({
 
   return (
     <View style={styles.frame}>
-      <div ref={element} className="kw-map" role="group" aria-label={label ?? t('title')} />
+      <div
+        ref={element}
+        className="kw-map"
+        role="group"
+        aria-label={label ?? t('title')}
+        onPointerDownCapture={onTouch}
+        onWheelCapture={onTouch}
+        onKeyDownCapture={onTouch}
+      />
       <MapCredits credits={[...credits, ...ground.credits]} bottom={bottom} />
     </View>
   );

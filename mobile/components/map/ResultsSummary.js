@@ -6,6 +6,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { colors, space } from '../../utils/theme';
 import { Chip, Text } from '../kit';
 
+function headlineOf(lowest, matches) {
+  if (lowest.length === 0) return matches.some(({ offer }) => offer) ? 'prices' : 'noPrices';
+  return lowest.every(([, minor]) => minor === 0) ? 'free' : 'from';
+}
+
 function useWording(comparison, minutes, { listOpen, onToggleList, onClearFilters }) {
   const { t } = useTranslation('map');
   const duration = useFormat().duration(minutes);
@@ -20,14 +25,13 @@ function useWording(comparison, minutes, { listOpen, onToggleList, onClearFilter
   const withDemo = (text) => (demo ? `${text} · ${t('demoData')}` : text);
 
   if (matches.length > 0) {
-    const lowest = Object.entries(cheapestTotals(matches.flatMap(({ offer }) => offer ?? [])));
+    const cheapest = matches.filter(({ isCheapest }) => isCheapest).map(({ offer }) => offer);
+    const lowest = Object.entries(cheapestTotals(cheapest));
     const amount = lowest
       .map(([currency, totalMinor]) => words.total({ currency, totalMinor, exact: true }))
       .join(' / ');
-    const key =
-      lowest.length === 0 ? 'noPrices' : lowest.every(([, minor]) => minor === 0) ? 'free' : 'from';
     return {
-      title: t(`results.${key}`, { amount, duration }),
+      title: t(`results.${headlineOf(lowest, matches)}`, { amount, duration }),
       detail: withDemo(t('results.count', { count: matches.length })),
       action: {
         label: t(listOpen ? 'title' : 'results.list'),

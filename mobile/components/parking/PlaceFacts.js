@@ -22,14 +22,16 @@ function HoursRow({ windows, text, timezone, nowMs }) {
 }
 
 /** What is known of a location, and who says so. `offer` is the chosen one, if any. */
-export function PlaceFacts({ location, offer, nowMs, onDirections }) {
+export function PlaceFacts({ location, offer, nowMs }) {
   const { t } = useTranslation('parking');
   const format = useFormat();
   const { maxHeightCm, capacity, maxStayMinutes, credits = [] } = location;
+  const zoneCode = offer?.zoneCode;
+  // A host's hours are in the host's own section.
+  if (location.spaceId && !zoneCode) return null;
   return (
     <Section title={t('facts.heading')}>
       <Rows>
-        {/* A host's hours are in the host's own section. */}
         {!location.spaceId && (
           <HoursRow
             windows={offer?.openingHours ?? location.openingHours}
@@ -38,8 +40,8 @@ export function PlaceFacts({ location, offer, nowMs, onDirections }) {
             nowMs={nowMs}
           />
         )}
-        {Boolean(offer?.zoneCode) && (
-          <Row strong icon="sign-text" label={t('facts.zone')} value={offer.zoneCode} />
+        {Boolean(zoneCode) && (
+          <Row strong icon="sign-text" label={t('facts.zone')} value={zoneCode} />
         )}
         {maxStayMinutes > 0 && (
           <Row
@@ -58,7 +60,6 @@ export function PlaceFacts({ location, offer, nowMs, onDirections }) {
         {capacity > 0 && (
           <Row icon="car-multiple" label={t('facts.capacity')} value={format.number(capacity)} />
         )}
-        <Row icon="directions" label={t('directions')} role="link" onPress={onDirections} />
       </Rows>
       {credits.map((credit) => (
         <Text key={credit.text} variant="caption" {...creditLink(credit)}>

@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { seriesColors } from '../../utils/map/colors';
 import { colors, radii, space } from '../../utils/theme';
 import { Section, Stack, Text, Touchable } from '../kit';
-import { PLOT_HEIGHT, PriceLines } from './PriceLines';
+import { PLOT_HEIGHT, ChartLines } from './ChartLines';
 
 /** The series with the lowest total at a stop, if any has one. */
 const lowestAt = (series, i) =>
@@ -75,7 +75,7 @@ export function PriceChart({ offers, stay, onMinutes }) {
       <Text variant="caption">{money(highest)}</Text>
       <View style={styles.columns}>
         {stops.map(column)}
-        <PriceLines series={series} highest={highest} />
+        <ChartLines series={series} highest={highest} />
       </View>
       {series.length > 1 && (
         <>

@@ -5,7 +5,7 @@ import { useRecentSearches } from './useRecentSearches';
 
 // Long enough for a position that the phone already has, so that the map does not open twice.
 const OPENING_WAIT_MS = 700;
-const TOWN_ZOOM = 14;
+const TOWN_ZOOM = 14.5;
 
 const around = ({ lat, lng, kind }) => ({
   lat,

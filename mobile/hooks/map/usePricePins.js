@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { spreadPins } from '../../utils/map/pinLayout';
 import { usePriceWords } from './usePriceWords';
 
+const NEAREST = 3;
 const TONES = { cheapest: 'cheapest', green: 'green', private: 'private', priced: 'plain' };
 const MARKS = [
   { name: 'cheapest', glyph: 'star', applies: (match) => match.isCheapest },
@@ -33,7 +34,22 @@ function pinOf(match, words, grey) {
   };
 }
 
-/** Pins for as many of the `matches` as fit at a zoom, the cheapest first. */
+/** The cheapest, then the few nearest to where the driver is going, then the rest by price. */
+function byImportance(matches) {
+  const priced = sortPins(matches, 'price');
+  const nearest = sortPins(matches, 'distance')
+    .filter(({ offer }) => offer)
+    .slice(0, NEAREST);
+  return [
+    ...new Set([
+      ...priced.filter(({ isCheapest }) => isCheapest).slice(0, NEAREST),
+      ...nearest,
+      ...priced,
+    ]),
+  ];
+}
+
+/** Pins for as many of the `matches` as fit at a zoom. */
 export function usePricePins(matches, zoom, grey) {
   const { t } = useTranslation('map');
   const words = usePriceWords();
@@ -47,7 +63,7 @@ export function usePricePins(matches, zoom, grey) {
         ...marksOf(match).map(({ name }) => tags[name]),
         ...offline,
       ].join(', ');
-    const wanted = sortPins(matches, 'price').map((match) => pinOf(match, words, grey));
+    const wanted = byImportance(matches).map((match) => pinOf(match, words, grey));
     return spreadPins(wanted, zoom).map(({ match, ...pin }) => ({ ...pin, label: labelOf(match) }));
   }, [matches, zoom, grey, words, t]);
 }

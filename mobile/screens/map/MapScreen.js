@@ -17,7 +17,7 @@ import { useStay } from '../../hooks/map/useStay';
 import { useFormat } from '../../hooks/useFormat';
 import { mapColors } from '../../utils/map/colors';
 import { DEFAULT_MINUTES } from '../../utils/map/duration';
-import { STREET_ZOOM, hasMoved } from '../../utils/map/view';
+import { STREET_ZOOM } from '../../utils/map/view';
 import { colors, radii, shadows, sizes, space } from '../../utils/theme';
 
 const NO_FILTERS = {};
@@ -30,7 +30,11 @@ export function MapScreen({ navigation, route }) {
   const format = useFormat();
   const { position, status } = usePosition();
   const { focus, destination, moveTo, stayPut, followPosition } = useMapFocus(route.params?.focus);
-  const locate = useLocate(followPosition);
+  const [settledFocus, setSettledFocus] = useState(route.params?.focus);
+  const locate = useLocate(() => {
+    setSettledFocus(route.params?.focus);
+    followPosition();
+  });
   const [view, setView] = useState(null);
   const [wanted, setWanted] = useState({ minutes: DEFAULT_MINUTES });
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -64,11 +68,10 @@ export function MapScreen({ navigation, route }) {
   useLayoutEffect(() => void (latestOpen.current = open));
   const onOpen = useCallback((id) => latestOpen.current(id), []);
 
-  function handleView(next) {
-    if (hasMoved(focus, next)) stayPut();
-    setView(next);
-  }
-
+  // A driver who has searched since opening the map has found their own way.
+  const searched = route.params?.focus !== settledFocus;
+  const positionTrouble =
+    ['denied', 'lost'].includes(status) && !searched && !listOpen ? status : null;
   const age = seenAt && format.ago(seenAt);
   return (
     <Page offlineBanner={age ? t('notes.offline', { age }) : true}>
@@ -91,11 +94,7 @@ export function MapScreen({ navigation, route }) {
               onFilters={(change) => setFilters({ ...filters, ...change })}
             />
             <MapNotes
-              positionTrouble={
-                ['denied', 'lost'].includes(status) && !route.params?.focus && !listOpen
-                  ? status
-                  : null
-              }
+              positionTrouble={positionTrouble}
               onLocate={locate}
               unavailableProviders={comparison.unavailableProviders}
               truncated={comparison.truncated}
@@ -143,7 +142,8 @@ export function MapScreen({ navigation, route }) {
               <MapCanvas
                 label={t('title')}
                 focus={focus}
-                onViewChange={handleView}
+                onViewChange={setView}
+                onTouch={stayPut}
                 pins={far ? clusters.pins : pricePins}
                 onPinPress={onOpen}
                 position={position}

@@ -76,7 +76,6 @@ export function ParkingDetailScreen({ navigation, route: { params } }) {
             onChoose={setChosenId}
             onChange={(change) => navigation.setParams(change)}
             onOpen={(id) => navigation.push('ParkingDetail', { ...params, locationId: id })}
-            onDirections={openDirections}
           />
         )}
       </QueryState>

@@ -26,7 +26,6 @@ export function PlaceComparison({
   onChoose,
   onChange,
   onOpen,
-  onDirections,
 }) {
   const { t } = useTranslation('map');
   const { location, unavailableProviders = [] } = place;
@@ -81,12 +80,7 @@ export function PlaceComparison({
       {Boolean(location.spaceId) && <SpaceInfoSection spaceId={location.spaceId} />}
       {offers.length > 0 && <PriceChart offers={offers} stay={here} onMinutes={setMinutes} />}
       {chosen && <TariffSection offer={chosen} />}
-      <PlaceFacts
-        location={location}
-        offer={chosen}
-        nowMs={stay.nowMs}
-        onDirections={onDirections}
-      />
+      <PlaceFacts location={location} offer={chosen} nowMs={stay.nowMs} />
     </>
   );
 }

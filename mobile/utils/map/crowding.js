@@ -1,6 +1,6 @@
 const CELL = 64;
 
-const overlap = (a, b) =>
+export const overlap = (a, b) =>
   Math.abs(a.x - b.x) * 2 < a.width + b.width && Math.abs(a.y - b.y) * 2 < a.height + b.height;
 
 function cellsOf({ x, y, width, height }) {

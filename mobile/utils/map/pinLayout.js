@@ -11,6 +11,7 @@ const CLUSTER_REACH = 58;
 /** The room that a pin takes on the screen. */
 export function boxOfPin(pin, zoom) {
   const { x, y } = project(pin, zoom);
+  if (pin.shape === 'cluster') return { x, y, ...pinSize(pin) };
   if (pin.shape !== 'bubble') return { x, y, width: SMALL_TARGET, height: SMALL_TARGET };
   const height = PIN.bubble + PIN.tail;
   return { x, y: y - height / 2, width: pinSize(pin).width + GAP, height: height + GAP };

@@ -92,9 +92,3 @@ export const isPoint = (point) =>
   [point?.lat, point?.lng].every(Number.isFinite) &&
   Math.abs(point.lat) <= 90 &&
   Math.abs(point.lng) <= 180;
-
-/** Whether a view is further from a focus than rounding and a bar coming or going explain. */
-export function hasMoved(focus, view) {
-  const [from, to] = [focus, view].map((point) => project(point, view.zoom));
-  return Math.abs(focus.zoom - view.zoom) > 0.4 || Math.hypot(from.x - to.x, from.y - to.y) > 60;
-}

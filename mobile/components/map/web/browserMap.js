@@ -42,6 +42,7 @@ export function createBrowserMap(element, { onRest, onPinPress }) {
   const ground = createGround(map);
   let covered = { top: 0, bottom: 0 };
   let placed = false;
+  const drawPins = createPinLayer(map, onPinPress, () => covered);
 
   // From Leaflet's centre to the centre of what no bar covers.
   const shift = (point, zoom, sign) =>
@@ -65,7 +66,10 @@ export function createBrowserMap(element, { onRest, onPinPress }) {
 
   return {
     ...createMarks(map),
-    showPins: createPinLayer(map, onPinPress, () => covered),
+    showPins(pins) {
+      drawPins(pins);
+      ground.giveWayTo(pins);
+    },
     showTiles: ground.showTiles,
     showBasemap: ground.showBasemap,
     setCovered(top, bottom) {
@@ -74,9 +78,10 @@ export function createBrowserMap(element, { onRest, onPinPress }) {
       report();
     },
     moveTo({ lat, lng, zoom }) {
-      const animate = placed && element.clientWidth > 0 && undefined;
+      // A hidden map would never finish an animation.
+      const options = element.clientWidth > 0 ? {} : { animate: false };
       placed = true;
-      map.setView(shift([lat, lng], zoom, -1), zoom, { animate });
+      map.setView(shift([lat, lng], zoom, -1), zoom, options);
     },
     remove() {
       resizes.disconnect();

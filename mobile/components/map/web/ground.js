@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import { mapColors } from '../../../utils/map/colors';
 import { colors } from '../../../utils/theme';
-import { namesOn } from './names';
+import { createNames } from './names';
 
 // Closer than this, the outlines are so coarse that they put harbour towns in the sea.
 const OUTLINES_UP_TO_ZOOM = 8;
@@ -17,7 +17,7 @@ export function createGround(map) {
   const drawn = { renderer: L.canvas({ pane: 'ground', padding: 0.3 }), interactive: false };
   const grid = new Grid({ tileSize: GRID_TILE });
   const land = L.layerGroup();
-  const names = L.layerGroup().addTo(map);
+  const names = createNames(map);
   const streets = [
     { major: false, color: mapColors.edge, casing: 1.5 },
     { major: true, color: mapColors.edge, casing: 1.5 },
@@ -55,16 +55,12 @@ export function createGround(map) {
     for (const { line, major, casing } of streets) {
       line.setStyle({ weight: (major ? 5 : 2.5) * 1.6 ** (zoom - 15) + casing });
     }
-    drawNames();
-  }
-
-  function drawNames() {
-    names.clearLayers();
-    if (basemap) for (const name of namesOn(map, basemap)) name.addTo(names);
+    names.show(basemap);
   }
 
   map.on('zoomend', fitZoom);
   return {
+    giveWayTo: names.giveWayTo,
     showTiles(url) {
       tiles?.remove();
       tiles = url ? L.tileLayer(url, { maxZoom: 19 }).addTo(map) : null;
@@ -76,7 +72,7 @@ export function createGround(map) {
         const ofKind = (basemap?.streets ?? []).filter((street) => street.major === major);
         line.setLatLngs(ofKind.map((street) => street.line.map(([lng, lat]) => [lat, lng])));
       }
-      drawNames();
+      names.show(basemap);
     },
     stop() {
       stopped = true;

@@ -1,11 +1,13 @@
-import { createRoom } from '../../../utils/map/crowding';
+import L from 'leaflet';
+import { createRoom, overlap } from '../../../utils/map/crowding';
+import { boxOfPin } from '../../../utils/map/pinLayout';
 import { element, ornament } from './elements';
 
 const MOST_NAMES = 60;
 const CITY_POPULATION = 200_000;
 const LETTER = 6.5;
-const LINE = 16;
-const GAP = 28;
+const LINE = 10;
+const GAP = 32;
 
 function placeName(map, { name, lat, lng, kind, population }) {
   const size =
@@ -24,34 +26,60 @@ function streetName(map, { name, line }) {
     }
     if (along > best.length) best = { length: along, a: points[from], b: points[to] };
   }
-  if (!name || best.length < name.length * LETTER * 0.8) return null;
+  if (!name || best.length < name.length * LETTER * 0.6) return null;
   const { a, b } = best;
   const angle = Math.atan((b.y - a.y) / (b.x - a.x));
   return { name, at: a.add(b).divideBy(2), angle, className: 'kw-street' };
 }
 
-/** Markers for as many names as fit around the view without touching. */
-export function namesOn(map, { places, streets }) {
-  const bounds = map.getPixelBounds().pad(0.5);
+/** As many names as fit around the view without touching, each with the `box` of its letters. */
+function fittingNames(map, { places, streets }) {
+  const bounds = map.getPixelBounds().pad(0.25);
   const claim = createRoom();
-  const written = new Set();
-  const markers = [];
+  const fitting = new Map();
   const candidates = [
     ...places.filter(({ kind }) => kind !== 'district').map((place) => placeName(map, place)),
     ...streets.map((street) => streetName(map, street)),
     ...places.filter(({ kind }) => kind === 'district').map((place) => placeName(map, place)),
   ];
-  for (const { name, at, angle, className } of candidates.filter(Boolean)) {
-    if (markers.length === MOST_NAMES) break;
-    if (written.has(name) || !bounds.contains(at)) continue;
-    const length = name.length * LETTER;
-    const width = Math.abs(length * Math.cos(angle)) + GAP;
-    const height = Math.abs(length * Math.sin(angle)) + LINE + GAP / 2;
-    if (!claim({ x: at.x, y: at.y, width, height })) continue;
-    written.add(name);
-    const node = element(`kw-name ${className}`, name);
-    node.style.rotate = `${angle}rad`;
-    markers.push(ornament(map.unproject(at), node));
+  for (const candidate of candidates.filter(Boolean)) {
+    const { name, at, angle } = candidate;
+    if (fitting.size === MOST_NAMES) break;
+    if (fitting.has(name) || !bounds.contains(at)) continue;
+    const width = Math.abs(name.length * LETTER * Math.cos(angle));
+    const height = Math.abs(name.length * LETTER * Math.sin(angle)) + LINE;
+    const box = { x: at.x, y: at.y, width, height };
+    if (claim({ ...box, width: width + GAP, height: height + GAP / 2 }))
+      fitting.set(name, { ...candidate, box });
   }
-  return markers;
+  return [...fitting.values()];
+}
+
+/** The names of towns and streets. One that a pin would cut is hidden. */
+export function createNames(map) {
+  const layer = L.layerGroup().addTo(map);
+  let written = [];
+  let pins = [];
+
+  function giveWayTo(next) {
+    pins = next;
+    if (written.length === 0) return;
+    const taken = pins.map((pin) => boxOfPin(pin, map.getZoom()));
+    for (const { node, box } of written) node.hidden = taken.some((other) => overlap(box, other));
+  }
+
+  function show(basemap) {
+    layer.clearLayers();
+    written = (basemap ? fittingNames(map, basemap) : []).map(
+      ({ name, at, angle, className, box }) => {
+        const node = element(`kw-name ${className}`, name);
+        node.style.rotate = `${angle}rad`;
+        ornament(map.unproject(at), node).addTo(layer);
+        return { node, box };
+      },
+    );
+    giveWayTo(pins);
+  }
+
+  return { show, giveWayTo };
 }

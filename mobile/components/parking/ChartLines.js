@@ -19,7 +19,7 @@ function Segment({ from, to, color }) {
 }
 
 /** Draws `series` of `{totals, color}` through the middles of equal columns. The first lies on top. */
-export function PriceLines({ series, highest }) {
+export function ChartLines({ series, highest }) {
   const [width, setWidth] = useState(0);
   const pointsOf = (totals) =>
     totals.map((total, i) =>
