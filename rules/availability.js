@@ -23,6 +23,16 @@ export function openRuns(hours) {
   return runs;
 }
 
+/** Neighbouring days with the same hours, as `{first, last, hours}`. */
+export function likeDays(grid) {
+  const groups = [];
+  grid.forEach((hours, day) => {
+    if (String(hours) === String(grid[day - 1])) groups[groups.length - 1].last = day;
+    else groups.push({ first: day, last: day, hours });
+  });
+  return groups;
+}
+
 const msOf = (instant) => new Date(instant).getTime();
 const nextHour = (ms) => ms - (ms % HOUR_MS) + HOUR_MS;
 

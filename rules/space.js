@@ -133,6 +133,6 @@ export const spaceTariff = (space) =>
     evExtraPerHourMinor: space.hasEvCharging ? space.evExtraPerHourMinor : null,
   });
 
-/** The one price of any stay, where the minimum charge equals the daily cap. Else null. */
-export const flatPriceMinor = ({ minChargeMinor, dailyCapMinor }) =>
-  minChargeMinor === dailyCapMinor ? minChargeMinor : null;
+/** Whether an event has one price for any stay: no rate, and a minimum charge equal to the cap. */
+export const hasFlatPrice = ({ type, ratePerHourMinor, minChargeMinor, dailyCapMinor }) =>
+  type === 'event' && ratePerHourMinor === 0 && minChargeMinor === dailyCapMinor;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { priceText } from '../../utils/spaces/prices';
 import { GreenBadge } from '../climate/GreenBadge';
-import { Badge, Button, Card, Note, Row, Stack, Text } from '../kit';
+import { Badge, Button, Card, Icon, Note, Row, Stack, Text } from '../kit';
 import { SpacePhoto } from './SpacePhoto';
 
 const LOOKS = {
@@ -67,7 +67,14 @@ export function SpaceCard({ space, cover, news, busy, onEdit, onBookings, onStep
           icon="calendar-clock"
           label={t('bookings.title')}
           detail={counts.filter(Boolean).join(' · ') || t('host.noneUpcoming')}
-          trailing={news > 0 ? <Badge tone="red" label={t('host.news', { count: news })} /> : null}
+          trailing={
+            <Stack row gap="xs">
+              <View>
+                {news > 0 && <Badge tone="red" label={t('host.news', { count: news })} />}
+              </View>
+              <Icon name="chevron-right" color="secondary" />
+            </Stack>
+          }
           onPress={onBookings}
           style={styles.bookings}
         />

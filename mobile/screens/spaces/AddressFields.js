@@ -6,6 +6,7 @@ import { Button, ErrorNote, Field, Row, Rows, Stack, Text, TextField } from '../
 import { PinPreview } from '../../components/spaces/PinPreview';
 import { usePosition } from '../../context/PositionContext';
 import { usePlaceSearch } from '../../hooks/map/usePlaceSearch';
+import { addressAfterChoosing } from '../../utils/spaces/form';
 import { PinChooser } from './PinChooser';
 
 const SUGGESTIONS = 4;
@@ -23,9 +24,7 @@ export function AddressFields({ form: { address, pin }, change, errors }) {
   }
 
   function follow(place) {
-    // A street or town must not replace an address that was typed down to its number.
-    const vaguer = place.kind !== 'address' && /\d/.test(address);
-    if (!vaguer) change({ address: place.address.slice(0, SPACE_LIMITS.address) });
+    change({ address: addressAfterChoosing(address, place) });
     choosePin(place);
   }
 

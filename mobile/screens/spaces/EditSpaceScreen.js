@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, LoadingState, Page, QueryState } from '../../components/kit';
 import { useOwnSpaces } from '../../hooks/spaces/useOwnSpaces';
@@ -14,12 +15,15 @@ function Editor({ title, space }) {
   );
 }
 
-export function EditSpaceScreen({ route }) {
+export function EditSpaceScreen({ navigation, route }) {
   const { t } = useTranslation('spaces');
   const spaceId = route.params?.spaceId;
   const query = useOwnSpaces();
   const space = query.data?.find(({ id }) => id === spaceId);
   const title = t(spaceId ? 'edit.title' : 'host.add');
+  // A drag along the weekly grid must not be taken for iOS's swipe back.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   if (space || !spaceId) return <Editor key={spaceId} title={title} space={space} />;
   return (
     <Page title={title}>

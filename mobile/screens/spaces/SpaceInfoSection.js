@@ -1,4 +1,4 @@
-import { isAlwaysOpen } from '@kerbwise/rules/availability';
+import { isAlwaysOpen, likeDays } from '@kerbwise/rules/availability';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { keptOffline } from '../../api/queryCache';
@@ -7,7 +7,7 @@ import { Button, ErrorNote, LoadingState, Row, Rows, Section, Text } from '../..
 import { PhotoGallery } from '../../components/spaces/PhotoGallery';
 import { useFormat } from '../../hooks/useFormat';
 import { serverNow } from '../../utils/clock';
-import { hoursText, likeDays } from '../../utils/spaces/calendar';
+import { hoursText } from '../../utils/spaces/calendar';
 
 const FREE_TIMES_SHOWN = 4;
 // The first span starts at the server's now, which the phone knows only roughly.

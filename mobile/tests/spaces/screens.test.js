@@ -48,6 +48,54 @@ async function saved(backend) {
   return backend.callsTo(`PATCH ${PATH}`)[0].body;
 }
 
+test('a new space takes its currency from the pin, and a lost answer is retried under one key', async () => {
+  const street = {
+    name: 'Storgatan',
+    address: 'Malmö, Sweden',
+    kind: 'street',
+    lat: 55.6,
+    lng: 13,
+  };
+  const region = { timezone: 'Europe/Stockholm', currency: 'SEK' };
+  const answers = [refusal(503, 'unavailable'), { ...SPACE, status: 'draft' }];
+  const { backend } = await open(
+    'EditSpace',
+    {
+      'GET /geocode': [street],
+      'GET /geocode/reverse': ({ params }) => ({ ...street, ...params, ...region }),
+      'POST /spaces': () => answers.shift(),
+      [`POST ${PATH}/submit`]: { ...SPACE, status: 'review' },
+    },
+    { params: undefined },
+  );
+  await type('Address', 'storg');
+  await press('Storgatan');
+  fireEvent(screen.getByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  const moved = { latitude: 55.6012, longitude: 13.0034, longitudeDelta: 0.004 };
+  fireEvent(screen.UNSAFE_getByType('MapView'), 'regionChangeComplete', moved);
+  await press('The entrance is here');
+  await screen.findByText('Adjust the pin');
+  await type('Title', 'Yard');
+  await type('Hourly rate', '15');
+  await screen.findByText(/Driver pays SEK.15, you get SEK.12/);
+
+  await press('Submit');
+  await press('OK');
+  await press('Submit');
+  await screen.findByText('Sent for review');
+  const [first, second] = backend.callsTo('POST /spaces');
+  expect(second.body).toMatchObject({
+    address: 'Storgatan, Malmö, Sweden',
+    lat: 55.6012,
+    lng: 13.0034,
+    ratePerHourMinor: 1500,
+  });
+  expect(second.headers['Idempotency-Key']).toHaveLength(36);
+  expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+});
+
 test('a new price shows what the host keeps, and is all that is sent', async () => {
   const { backend } = await open('EditSpace');
   await type('Hourly rate', '2,50');

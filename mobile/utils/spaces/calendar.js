@@ -32,16 +32,6 @@ export function hoursText(hours, t) {
   return runs.join(', ') || t('grid.closed');
 }
 
-/** Neighbouring days with the same hours, as `{first, last, hours}`. */
-export function likeDays(grid) {
-  const groups = [];
-  grid.forEach((hours, day) => {
-    if (String(hours) === String(grid[day - 1])) groups[groups.length - 1].last = day;
-    else groups.push({ first: day, last: day, hours });
-  });
-  return groups;
-}
-
 const dayAfter = (date) => localDate(Date.parse(date) + DAY_MS, 'UTC');
 
 /** Sorted `YYYY-MM-DD` dates with those from `first` to `last` added. */

@@ -1,7 +1,7 @@
 // Between a space and the form that edits it. The form holds amounts and capacity as typed.
 import { gridOf } from '@kerbwise/rules/availability';
 import { decimalText, parseMoney } from '@kerbwise/rules/money';
-import { flatPriceMinor, spaceSchema } from '@kerbwise/rules/space';
+import { SPACE_LIMITS, hasFlatPrice, spaceSchema } from '@kerbwise/rules/space';
 import { HOUR_MS, instantOf, localDate, wallClock } from '@kerbwise/rules/time';
 
 const USUAL_EVENT = { startHour: 18, lengthMs: 5 * HOUR_MS };
@@ -27,9 +27,6 @@ export const BLANK_FORM = {
   rules: '',
   accessNotes: '',
 };
-
-export const hasFlatPrice = (space) =>
-  space.type === 'event' && space.ratePerHourMinor === 0 && flatPriceMinor(space) !== null;
 
 export function formOf(space) {
   const { lat, lng, timezone, currency } = space;
@@ -59,6 +56,13 @@ export function formOf(space) {
     rules: space.rules,
     accessNotes: space.accessNotes,
   };
+}
+
+/** A search result's address, unless what was typed says more: a house number, or a street in a town. */
+export function addressAfterChoosing(typed, { kind, name, address }) {
+  const saysMore = /\d/.test(typed) || (kind === 'town' && typed.trim().length > name.length);
+  if (kind !== 'address' && saysMore) return typed;
+  return `${name}, ${address}`.slice(0, SPACE_LIMITS.address);
 }
 
 // Until there is a pin, the form needs some currency and zone to show.

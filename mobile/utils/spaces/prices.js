@@ -1,4 +1,4 @@
-import { hasFlatPrice } from './form';
+import { hasFlatPrice } from '@kerbwise/rules/space';
 
 /** A space's price in a few words, with `t` of the spaces namespace. */
 export const priceText = (space, t, format) =>

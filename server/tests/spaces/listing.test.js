@@ -102,6 +102,7 @@ test('what the operator approved goes back to review when it changes', async () 
   for (const [field, value] of Object.entries({ ...edits, capacity: 2 })) {
     const { status } = await host.ok.patch(`/spaces/${space.id}`, { [field]: value });
     assert.deepEqual([status, await offerOnMap(space)], ['review', undefined], field);
+    assertRefused(await driver.get(`/locations/${space.locationId}`), 404, 'not_found');
     await operator.ok.post(`/operator/spaces/${space.id}/approve`);
   }
 });

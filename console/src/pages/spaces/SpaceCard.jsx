@@ -1,5 +1,5 @@
-import { isAlwaysOpen, openRuns } from '@kerbwise/rules/availability';
-import { flatPriceMinor } from '@kerbwise/rules/space';
+import { isAlwaysOpen, likeDays, openRuns } from '@kerbwise/rules/availability';
+import { hasFlatPrice } from '@kerbwise/rules/space';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Facts } from '../../components/index.js';
 import { dateTime, money } from '../../format.js';
@@ -10,16 +10,17 @@ function describeHours({ type, eventStart, eventEnd, timezone, availability }, t
   if (type === 'event')
     return `${dateTime(eventStart, timezone)} – ${dateTime(eventEnd, timezone)}`;
   if (isAlwaysOpen(availability)) return t('space.always');
-  const days = availability.flatMap((hours, day) => {
+  const days = likeDays(availability).flatMap(({ first, last, hours }) => {
+    const names = [...new Set([first, last])].map((day) => t(`days.${day}`));
     const runs = openRuns(hours).map(({ from, to }) => `${from}–${to}`);
-    return runs.length > 0 ? `${t(`days.${day}`)} ${runs.join(', ')}` : [];
+    return runs.length > 0 ? `${names.join('–')} ${runs.join(', ')}` : [];
   });
-  return days.join(' · ') || t('space.never');
+  return days.join('\n') || t('space.never');
 }
 
 function describePrice(space, t) {
   const part = (name, minor) => t(`price.${name}`, { amount: money(minor, space.currency) });
-  if (flatPriceMinor(space) && !space.ratePerHourMinor) return part('flat', space.minChargeMinor);
+  if (hasFlatPrice(space)) return part('flat', space.minChargeMinor);
   return [
     part('hourly', space.ratePerHourMinor),
     space.minChargeMinor && part('minimum', space.minChargeMinor),
@@ -34,7 +35,7 @@ function Pin({ space: { lat, lng } }) {
   const { t } = useTranslation('spaces');
   const { data: place } = useResource('/geocode/reverse', { lat, lng }, { staleTime: Infinity });
   const point = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-  return place ? t('space.near', { point, place: `${place.name}, ${place.address}` }) : point;
+  return place ? t('space.near', { point, place: place.address }) : point;
 }
 
 export function SpaceCard({ space }) {
@@ -66,7 +67,7 @@ export function SpaceCard({ space }) {
         items={[
           { label: t('space.address'), value: space.address },
           { label: t('space.pin'), value: <Pin space={space} /> },
-          { label: t('space.host'), value: `${space.hostName} (${space.hostEmail})` },
+          { label: t('space.host'), value: `${space.hostName}\n${space.hostEmail}` },
           { label: t('space.capacity'), value: space.capacity },
           { label: t('space.price'), value: describePrice(space, t) },
           {
