@@ -2,7 +2,7 @@
 // A stay is `{startMs, seconds, timezone, charge}`; start and zone matter only to tariffs with
 // bands or opening hours.
 import { divideHalfUp } from './money.js';
-import { DAY_MINUTES, MINUTE_MS } from './time.js';
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, minuteOfWeek } from './time.js';
 import { coveredUntil, windowAt } from './windows.js';
 
 export const DEFAULT_STEP_MINUTES = 15;
@@ -54,6 +54,15 @@ function blockMinor(tariff, stay, block, seconds) {
   return divideHalfUp(rates * step, 60);
 }
 
+/** Whole days under bands repeat from week to week, so a long stay prices each kind of day once. */
+function bandedDayMinor(tariff, stay, block, known) {
+  const startMs = stay.startMs + block * DAY_MS;
+  const [from, to] = [startMs, startMs + DAY_MS].map((ms) => minuteOfWeek(ms, stay.timezone));
+  const key = `${from} ${to}`;
+  if (!known.has(key)) known.set(key, blockMinor(tariff, stay, block, DAY_SECONDS));
+  return known.get(key);
+}
+
 function parkingMinorOf(tariff, stay) {
   const { ladder, dailyCapMinor, minChargeMinor } = tariff;
   const cap = dailyCapMinor ?? Infinity;
@@ -63,9 +72,14 @@ function parkingMinorOf(tariff, stay) {
     // Rungs of several days price the stay as a whole.
     sum = Math.min(cap * blocks, blockMinor(tariff, stay, 0, stay.seconds));
   } else {
+    const knownDays = tariff.bands && blocks > 1 && new Map();
     for (let block = 0; block < blocks; block++) {
       const seconds = Math.min(DAY_SECONDS, stay.seconds - block * DAY_SECONDS);
-      sum += Math.min(cap, blockMinor(tariff, stay, block, seconds));
+      const minor =
+        knownDays && seconds === DAY_SECONDS
+          ? bandedDayMinor(tariff, stay, block, knownDays)
+          : blockMinor(tariff, stay, block, seconds);
+      sum += Math.min(cap, minor);
     }
   }
   return Math.max(sum, Math.min(minChargeMinor ?? 0, cap));

@@ -53,6 +53,10 @@ export const tariffFields = {
       minMinor: minorSchema.nullish(),
       maxMinor: minorSchema.nullish(),
     })
+    .refine(
+      (fee) => (fee.minMinor ?? 0) <= (fee.maxMinor ?? Infinity),
+      'The least is over the most',
+    )
     .nullish(),
 };
 

@@ -7,11 +7,10 @@
 //                 id, zone code, the numbers of its seller's and its tariff's pieces
 //
 // A migration that changes this, or the shapes in catalogue.js, must put every cell in `stale_cells`.
-import { LRUCache } from 'lru-cache';
 
 const PLACE_FIELDS = 3;
 const OFFER_FIELDS = 4;
-const REMEMBERED_PIECES = 20_000;
+const REMEMBERED_PIECES = 30_000;
 
 const escapeUnit = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 export const asciiJson = (value) => JSON.stringify(value).replace(/[\x7f-\uffff]/g, escapeUnit);
@@ -38,7 +37,7 @@ export function writeCell(places) {
 }
 
 // The same tariffs and sellers recur in many cells, so each is parsed once.
-const parsedPieces = new LRUCache({ max: REMEMBERED_PIECES });
+const parsedPieces = new Map();
 
 function parsePiece(slice) {
   let piece = parsedPieces.get(slice);
@@ -47,6 +46,7 @@ function parsePiece(slice) {
     const json = Buffer.from(slice, 'latin1').toString('latin1');
     const value = JSON.parse(`{${json}}`);
     piece = { json, value, expiresMs: value.validUntil ? Date.parse(value.validUntil) : Infinity };
+    if (parsedPieces.size >= REMEMBERED_PIECES) parsedPieces.clear();
     parsedPieces.set(json, piece);
   }
   return piece;

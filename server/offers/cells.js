@@ -1,24 +1,16 @@
 // The cells that this server has read lately, kept until they change.
 import { LRUCache } from 'lru-cache';
-import { readPlaces } from './catalogue.js';
+import { keepToIndexes, readPlaces } from './catalogue.js';
 import { openCell, writeCell } from './cellText.js';
 
 // Counted in characters of stored text. With what is read from it, a cell takes about thrice that.
-const CACHE_CHARACTERS = 24_000_000;
+const CACHE_CHARACTERS = 20_000_000;
 const CELL_OVERHEAD = 100;
+const CELLS_ON_TRIAL = 500;
 const EMPTY = openCell(writeCell([]));
 
-// No row means an empty cell, and a row without content one that must be read from its locations.
-const STORED = `
-  SELECT cell, content FROM (
-    SELECT wanted.cell, stale, (SELECT content FROM stored_cells WHERE cell = wanted.cell AND stale IS NULL)
-    FROM unnest($1::int[]) AS wanted (cell)
-    LEFT JOIN LATERAL (SELECT true AS stale FROM stale_cells WHERE cell = wanted.cell LIMIT 1) AS mark ON true
-    OFFSET 0
-  ) AS found WHERE stale OR content IS NOT NULL`;
-
 async function readCells(db, numbers) {
-  const rows = await db.many(STORED, [numbers]);
+  const rows = await db.many('SELECT * FROM read_cells($1)', [numbers]);
   const cells = new Map();
   const stale = [];
   for (const { cell, content } of rows) {
@@ -26,9 +18,8 @@ async function readCells(db, numbers) {
     else cells.set(cell, openCell(content));
   }
   if (stale.length > 0) {
-    for (const [cell, places] of await readPlaces(db, stale)) {
-      cells.set(cell, openCell(writeCell(places)));
-    }
+    const live = await db.transaction((tx) => keepToIndexes(tx).then(() => readPlaces(tx, stale)));
+    for (const [cell, places] of live) cells.set(cell, openCell(writeCell(places)));
   }
   return cells;
 }
@@ -38,6 +29,9 @@ export function createCells({ db, changes }) {
     maxSize: CACHE_CHARACTERS,
     sizeCalculation: (cell) => cell.size + CELL_OVERHEAD,
   });
+  // A cell is kept only when it is read a second time soon. Keeping each one that is asked for once
+  // would push out the busy ones, and fill the heap with long-lived garbage.
+  const onTrial = new LRUCache({ max: CELLS_ON_TRIAL });
   // A read that a change overtakes loses its place here, and so is neither kept nor joined.
   const reads = new Map();
 
@@ -48,13 +42,18 @@ export function createCells({ db, changes }) {
     }
   });
 
+  function keep(number, cell) {
+    if (cell === EMPTY || onTrial.delete(number)) cache.set(number, cell);
+    else onTrial.set(number, true);
+  }
+
   function startRead(numbers) {
     const read = readCells(db, numbers);
     const finish = (cells) => {
       for (const number of numbers) {
         if (reads.get(number) !== read) continue;
         reads.delete(number);
-        if (cells) cache.set(number, cells.get(number) ?? EMPTY);
+        if (cells) keep(number, cells.get(number) ?? EMPTY);
       }
     };
     for (const number of numbers) reads.set(number, read);

@@ -6,19 +6,18 @@ import {
   latSchema,
   lngSchema,
 } from '@kerbwise/rules/schemas';
+import { LONGEST_SESSION_MINUTES } from '@kerbwise/rules/session';
 import { tariffFields } from '@kerbwise/rules/tariff';
-import { DAY_MINUTES } from '@kerbwise/rules/time';
 import { z } from 'zod';
 import { queryFlag, queryNumber } from '../http/inputs.js';
 
 const MAX_RADIUS_M = 20_000;
-const MAX_DURATION_MINUTES = 31 * DAY_MINUTES;
 
 export const queryLat = queryNumber(latSchema);
 export const queryLng = queryNumber(lngSchema);
 
 export const stayQuery = z.object({
-  duration: queryNumber(z.int().min(1).max(MAX_DURATION_MINUTES)).default(120),
+  duration: queryNumber(z.int().min(1).max(LONGEST_SESSION_MINUTES)).default(120),
   start: instantSchema.optional(),
   charge: queryFlag.optional(),
 });

@@ -8,10 +8,12 @@ const MAX_FOUND = 20;
 const NEARBY_M = 1000;
 
 const WITH_CODE = `
-  SELECT zone_code, provider_name, ${LOCATION_COLUMNS}
-  FROM marked_offers JOIN locations ON locations.id = location_id
-  WHERE zone_key(zone_code) = zone_key($1) AND zone_code IS NOT NULL AND on_sale AND listed
-  ORDER BY (lat - $2) ^ 2 + ((lng - $3) * cosd($2)) ^ 2, provider_name, locations.id
+  SELECT zone_code, provider_name, place.*
+  FROM marked_offers, LATERAL (
+    SELECT ${LOCATION_COLUMNS} FROM locations WHERE id = location_id AND listed OFFSET 0
+  ) AS place
+  WHERE zone_key(zone_code) = zone_key($1) AND zone_code IS NOT NULL AND on_sale
+  ORDER BY (lat - $2) ^ 2 + ((lng - $3) * cosd($2)) ^ 2, provider_name, place.id
   LIMIT ${MAX_FOUND}`;
 
 /** Nearest first if a position is given. Letter case, spaces and hyphens in the code do not matter. */
