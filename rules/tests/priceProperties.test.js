@@ -28,7 +28,7 @@ const flatFields = {
       fixedMinor: maybe(fc.nat(500)),
       basisPoints: maybe(fc.nat(10_000)),
       minMinor: maybe(fc.nat(500)),
-      maxMinor: maybe(minor),
+      maxMinor: maybe(minor.map((more) => Math.max(500, more))),
     }),
   ),
 };
