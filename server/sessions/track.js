@@ -1,13 +1,13 @@
 // Changes a session without locking it beforehand: a change made from an outdated row is made again.
 import { sessionById, writeSession } from './store.js';
 
-const LEDGER_FIELDS = ['actualEnd', 'capturedMinor', 'refundedMinor', 'co2Grams'];
+const MONEY = ['capturedMinor', 'refundedMinor'];
+const TIME = ['actualEnd', 'co2Grams'];
 
-function movesLedgers(before, changes) {
-  const { state, hostId, isGreen } = { ...before, ...changes };
-  const moves = (field) => field in changes && changes[field] !== before[field];
-  return state === 'ended' && (hostId || isGreen) && LEDGER_FIELDS.some(moves);
-}
+/** Whether a change of an ended session touches any of the fields. */
+const moves = (before, changes, fields) =>
+  (changes.state ?? before.state) === 'ended' &&
+  fields.some((field) => field in changes && changes[field] !== before[field]);
 
 function newsForHost(before, changes) {
   if (!before.hostId) return null;
@@ -25,16 +25,17 @@ const combined = (session, deciders) =>
 export function createTrack({ db, spaces, earnings, climate }) {
   /** Writes a change together with what it means for the ledgers and the host, if anything. */
   function write(before, changes) {
-    const ledgers = movesLedgers(before, changes);
+    const { id: sessionId, hostId, spaceId, isGreen } = before;
+    const earns = hostId && moves(before, changes, MONEY);
+    const compensates = isGreen && moves(before, changes, TIME);
     const kind = newsForHost(before, changes);
-    if (!ledgers && !kind) return writeSession(db, before, changes);
+    if (!earns && !compensates && !kind) return writeSession(db, before, changes);
     return db.transaction(async (tx) => {
       const session = await writeSession(tx, before, changes);
       if (!session) return null;
-      const { id: sessionId, hostId, spaceId, isGreen } = session;
       if (kind) await spaces.tellHost(tx, { hostId, spaceId, sessionId, kind });
-      if (ledgers && hostId) await earnings.recordSession(tx, session);
-      if (ledgers && isGreen) await climate.recordSession(tx, session);
+      if (earns) await earnings.recordSession(tx, session);
+      if (compensates) await climate.recordSession(tx, session);
       return session;
     });
   }

@@ -48,26 +48,32 @@ async function setStage(server, driverCount) {
   return { operator, drivers, offers: await Promise.all(offerIds.map(withTerms)) };
 }
 
-async function kill(member, moment, { operator, roll }) {
-  if (CALLS[moment]) return member.killAt(CALLS[moment]);
-  if (moment === 'during a payout run') {
-    clientFor(member.server.url, operator.token)
-      .post('/operator/payout-runs', {})
-      .catch(() => {});
-    await sleep(roll(40));
-  } else {
-    await sleep(roll(500));
+async function waitUntil(db, condition) {
+  for (let tries = 0; !(await db.one(`SELECT ${condition} AS met`)).met; tries++) {
+    assert.ok(tries < 2400, `never true: ${condition}`);
+    await sleep(50);
   }
-  return member.server.stop('SIGKILL');
 }
 
-/** Waits for the dead servers' leases to run out and the living to finish their work. */
-async function allDone(db) {
-  const due = 'SELECT count(*) FROM sessions WHERE due_at IS NOT NULL';
-  for (let tries = 0; (await db.one(due)).count > 0; tries++) {
-    assert.ok(tries < 600, 'work is still due');
-    await sleep(200);
-  }
+/** Holds a run up where it has taken its lines and is about to write its payouts. */
+const killInPayoutRun = ({ server }, { db, operator }) =>
+  db.transaction(async (tx) => {
+    await tx.run('LOCK TABLE payouts IN SHARE MODE');
+    clientFor(server.url, operator.token)
+      .post('/operator/payout-runs', {})
+      .catch(() => {});
+    await waitUntil(
+      tx,
+      `EXISTS (SELECT FROM pg_locks WHERE relation = 'payouts'::regclass AND NOT granted)`,
+    );
+    await server.stop('SIGKILL');
+  });
+
+async function kill(member, moment, stage) {
+  if (CALLS[moment]) return member.killAt(CALLS[moment]);
+  if (moment === 'during a payout run') return killInPayoutRun(member, stage);
+  await sleep(stage.roll(500));
+  return member.server.stop('SIGKILL');
 }
 
 async function checkBooks({ members, upstream }, db, drivers, promises) {
@@ -115,8 +121,8 @@ async function runOn(cluster, { kills, restarts, driverCount, seed }) {
   async function wreak() {
     for (let i = 0; i < kills && going; i++) {
       const member = members[roll(members.length)];
-      await kill(member, MOMENTS[i % MOMENTS.length], { ...stage, roll });
-      await member.revive();
+      await kill(member, MOMENTS[i % MOMENTS.length], { ...stage, db, roll });
+      await Promise.all([member.revive(), post('/operator/payout-runs', {})]);
       assert.deepEqual(await findOverlaps(db), []);
       if ((i + 1) % Math.floor(kills / restarts) === 0) await postgres.restart();
     }
@@ -128,7 +134,8 @@ async function runOn(cluster, { kills, restarts, driverCount, seed }) {
       drive({ ...stage, members, driver, roll: dice(`${seed} ${i}`), going: () => going }),
     );
     const [promises] = await Promise.all([Promise.all(driving), wreak()]);
-    await allDone(db);
+    // The dead servers' leases must run out before the living finish their work.
+    await waitUntil(db, 'NOT EXISTS (SELECT FROM sessions WHERE due_at IS NOT NULL)');
     await Promise.all(members.map(() => post('/operator/payout-runs', {})));
     return { kills, restarts, ...(await checkBooks(cluster, db, stage.drivers, promises)) };
   } finally {
