@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { SPACE_LIMITS } from '@kerbwise/rules/space';
 import multer from 'multer';
 import { z } from 'zod';
@@ -7,9 +8,29 @@ import { PHOTO_SIZES, encodePhoto } from './encode.js';
 import { photoLinksSchema } from './links.js';
 import { storePhoto, unusedPhotos } from './store.js';
 
+const MAX_UPLOADS_AT_ONCE = 12;
+
 const readForm = multer({
   limits: { fileSize: SPACE_LIMITS.photoBytes, files: 1, fields: 5, fieldSize: 1024 },
 }).single('photo');
+
+/** Uploads are held in memory, so each process takes only a few at a time from one account. */
+function limitUploads() {
+  const underWay = new Map();
+  return (req, res, next) => {
+    const { id } = res.locals.user;
+    const count = underWay.get(id) ?? 0;
+    if (count >= MAX_UPLOADS_AT_ONCE) {
+      throw new Refusal(429, 'rate_limited', `Send at most ${MAX_UPLOADS_AT_ONCE} photos at once.`);
+    }
+    underWay.set(id, count + 1);
+    finished(res, () => {
+      if (underWay.get(id) > 1) underWay.set(id, underWay.get(id) - 1);
+      else underWay.delete(id);
+    });
+    next();
+  };
+}
 
 function readUpload(req, res, next) {
   readForm(req, res, (error) => {
@@ -30,9 +51,13 @@ export const photoRoutes = ({ db, clock, links }) => [
     summary:
       "Upload a JPEG, PNG or WebP in the field `photo`, then save its id in a space's photos",
     accepts: 'multipart/form-data',
-    before: [readUpload],
+    before: [limitUploads(), readUpload],
     response: photoLinksSchema,
-    refusals: { 413: ['photo_too_large'], 422: ['not_a_photo', 'too_many_pixels'] },
+    refusals: {
+      413: ['photo_too_large'],
+      422: ['not_a_photo', 'too_many_pixels'],
+      429: ['rate_limited'],
+    },
     async handle({ user, req }) {
       const photo = await encodePhoto(req.file.buffer);
       const id = await db.transaction((tx) => storePhoto(tx, user.id, photo, clock.now()));

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { after, beforeEach, test } from 'node:test';
 import sharp from 'sharp';
 import { assertRefused } from '../support/client.js';
@@ -78,9 +80,31 @@ test('a request that is not one file in the field is refused', async () => {
     '--x\r\nContent-Disposition: form-da',
     { 'content-type': 'multipart/form-data; boundary=x' },
   ];
-  for (const request of [[{}], [new FormData()], [two], [jpeg], cutOff]) {
-    assertRefused(await host.post('/photos', ...request), 422, 'invalid_input');
+  for (const call of [[{}], [new FormData()], [two], [jpeg], cutOff]) {
+    assertRefused(await host.post('/photos', ...call), 422, 'invalid_input');
   }
+});
+
+test('one account cannot keep more than 12 uploads open, and dropped ones free their turn', async () => {
+  const host = await server.newUser();
+  const headers = {
+    authorization: `Bearer ${host.token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+  const unfinished = Array.from({ length: 13 }, () =>
+    request(`${server.url}/api/photos`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  for (const one of unfinished) one.write('--x\r\n');
+  const [refused] = await Promise.any(unfinished.map((one) => once(one, 'response')));
+  assert.equal(refused.statusCode, 429);
+  await upload(await server.newUser());
+
+  for (const one of unfinished) one.destroy();
+  let status = 429;
+  for (let tries = 0; status === 429 && tries < 200; tries++) {
+    ({ status } = await host.post('/photos', photoForm(jpeg)));
+  }
+  assert.equal(status, 201);
 });
 
 test('a photo is served only by its own, current link', async (t) => {
