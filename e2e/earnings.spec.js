@@ -78,41 +78,43 @@ test('a weekly run over 20.00 is pending at 16.00, and becomes sent with a date'
   await expect(button(page, /€16\.00/).first()).toBeVisible();
 });
 
-test("a held payout is released, and fails by the bank's report", async ({
-  page,
-  server,
-  openAs,
-}) => {
-  await server.setClock('2031-04-02T10:00:00Z');
-  const host = await earningHost(server);
-  await host.earn(2500);
-  const desk = await openConsole(page, host.operator, '/payouts');
-  await confirmIn(desk, 'Run now');
-  await expect(desk.getByRole('heading', { name: 'Payout run' })).toBeVisible();
+test.describe('on a small phone in German', () => {
+  test.use({ locale: 'de-DE', viewport: SMALL_PHONE });
 
-  await host.ok.put('/bank-account', accountIn('NL'));
-  await desk.goto('/console/payouts?view=held');
-  await button(desk, 'Release').click();
-  await expect(desk.getByRole('dialog')).toContainText('NL91 ABNA 0417 1643 00');
-  await checkScreen(desk, 'console-release');
-  await button(desk, 'Pay the new account').click();
-  await expect(desk.getByText('No payout is held.')).toBeVisible();
+  test("a held payout is released, and fails by the bank's report", async ({
+    page,
+    server,
+    openAs,
+  }) => {
+    await server.setClock('2031-04-02T10:00:00Z');
+    const host = await earningHost(server);
+    await host.earn(2500);
+    const desk = await openConsole(page, host.operator, '/payouts');
+    await confirmIn(desk, 'Run now');
+    await expect(desk.getByRole('heading', { name: 'Payout run' })).toBeVisible();
 
-  const [payout] = await host.payouts();
-  const { body: xml } = await payoutDesk(host.operator).download(payout);
-  await button(desk, 'Upload bank report').click();
-  await uploadReport(desk, xml);
-  await expect(desk.getByRole('alert')).toContainText('holds no payment status report');
-  await uploadReport(desk, reportOn(xml, { transfers: [[payout, 'RJCT', 'AC04']] }));
-  await expect(desk.getByRole('dialog')).toContainText('Marked failed1');
-  await checkScreen(desk, 'console-report');
+    await host.ok.put('/bank-account', accountIn('NL'));
+    await desk.goto('/console/payouts?view=held');
+    await button(desk, 'Release').click();
+    await expect(desk.getByRole('dialog')).toContainText('NL91 ABNA 0417 1643 00');
+    await checkScreen(desk, 'console-release');
+    await button(desk, 'Pay the new account').click();
+    await expect(desk.getByText('No payout is held.')).toBeVisible();
 
-  const user = await host.ok.patch('/account', { language: 'de' });
-  await page.setViewportSize(SMALL_PHONE);
-  await openAs({ ...host, user }, '/earnings');
-  await expect(shown(page, 'Grund: Das Konto ist aufgelöst.')).toBeVisible();
-  await enlargeText(page);
-  await checkScreen(page, 'earnings-failed-de');
+    const [payout] = await host.payouts();
+    const { body: xml } = await payoutDesk(host.operator).download(payout);
+    await button(desk, 'Upload bank report').click();
+    await uploadReport(desk, xml);
+    await expect(desk.getByRole('alert')).toContainText('holds no payment status report');
+    await uploadReport(desk, reportOn(xml, { transfers: [[payout, 'RJCT', 'AC04']] }));
+    await expect(desk.getByRole('dialog')).toContainText('Marked failed1');
+    await checkScreen(desk, 'console-report');
+
+    await openAs(host, '/earnings');
+    await expect(shown(page, 'Grund: Das Konto ist aufgelöst.')).toBeVisible();
+    await enlargeText(page);
+    await checkScreen(page, 'earnings-failed-de');
+  });
 });
 
 test('the console is for operators, and a refused token returns to sign-in', async ({

@@ -1,23 +1,20 @@
 // A payout, or the unpaid balance that will become the next, opened down to its lines.
 import { settle } from '@kerbwise/rules/payout';
-import { sumOf } from './ledger.js';
+import { UNPAID, WITH_LINE, sumOf } from './ledger.js';
 
-/** Names the lines of the host's payout, or without one the host's unpaid lines in a currency. */
+/** The lines of the host's payout, or without one the host's unpaid lines in a currency. */
 function linesOf({ hostId, payoutId, currency }) {
+  const paid = 'SELECT unnest(line_ids) AS line_id FROM payouts WHERE host_id = $1 AND id = $2';
   return payoutId
-    ? ['SELECT unnest(line_ids) FROM payouts WHERE host_id = $1 AND id = $2', [hostId, payoutId]]
-    : [
-        `SELECT line_id FROM unpaid_lines unpaid JOIN ledger_lines ON id = line_id
-         WHERE unpaid.host_id = $1 AND currency = $2`,
-        [hostId, currency],
-      ];
+    ? [`(${paid}) paid ${WITH_LINE}`, [hostId, payoutId]]
+    : [`${UNPAID} WHERE unpaid.host_id = $1 AND currency = $2`, [hostId, currency]];
 }
 
 export async function readBreakdown(db, which) {
-  const [ids, values] = linesOf(which);
+  const [lines, values] = linesOf(which);
   const rows = await db.many(
     `SELECT kind, commission_basis_points, sum(amount_minor) AS amount_minor, count(*)
-     FROM ledger_lines WHERE id IN (${ids}) GROUP BY 1, 2`,
+     FROM ${lines} GROUP BY 1, 2`,
     values,
   );
   const ofKind = (kind) => rows.filter((row) => row.kind === kind);
@@ -33,11 +30,11 @@ export async function readBreakdown(db, which) {
 
 /** Newest first. Of a session the host sees the plate and the times. */
 export function readLines(db, which, limit, offset) {
-  const [ids, values] = linesOf(which);
+  const [lines, values] = linesOf(which);
   return db.many(
     `SELECT line.id, kind, line.amount_minor, booked_at, session_id, line.space_id,
             title AS space_title, timezone, plate, start, actual_end
-     FROM (SELECT * FROM ledger_lines WHERE id IN (${ids})
+     FROM (SELECT line.* FROM ${lines}
            ORDER BY booked_at DESC, id DESC LIMIT $3 OFFSET $4) line
      LEFT JOIN sessions ON sessions.id = session_id
      LEFT JOIN spaces ON spaces.id = line.space_id

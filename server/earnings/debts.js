@@ -1,8 +1,10 @@
 // Refunds after a payout can leave a host owing money. Later earnings pay it off by themselves.
 import { conflict } from '../http/refusal.js';
-import { UNPAID, lockPayouts, unpaidBalances, unpaidBalancesOf, writeOff } from './ledger.js';
+import { lockPayouts, unpaidBalances, unpaidBalancesOf, writeOff } from './ledger.js';
 
-const HAS_REFUND = `unpaid.host_id IN (SELECT unpaid.host_id FROM ${UNPAID} WHERE line.amount_minor < 0)`;
+const HAS_REFUND = `unpaid.host_id IN (
+  SELECT host_id FROM unpaid_lines
+  WHERE line_id IN (SELECT id FROM ledger_lines WHERE amount_minor < 0))`;
 
 export const createDebts = ({ db, clock }) => ({
   /** Oldest first. */

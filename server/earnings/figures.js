@@ -1,6 +1,6 @@
 // What a host earned, by day and space. The chart, the spaces' totals and the statement add these up.
 import { PAYOUT_ZONE, commissionOf } from '@kerbwise/rules/payout';
-import { groupsOf, sumOf } from './ledger.js';
+import { WITH_LINE, groupsOf, sumOf } from './ledger.js';
 
 const DAYS = `
   WITH place AS (
@@ -13,7 +13,7 @@ const DAYS = `
          count(*) FILTER (WHERE kind = 'capture') AS sessions,
          coalesce(sum(amount_minor) FILTER (WHERE kind = 'capture'), 0) AS captured_minor,
          coalesce(-sum(amount_minor) FILTER (WHERE kind = 'refund'), 0) AS refunded_minor
-  FROM place JOIN ledger_lines ON id = line_id
+  FROM place ${WITH_LINE}
   WHERE kind <> 'return'
   GROUP BY 1, 2, 3, 4, 5 ORDER BY day, space_id`;
 

@@ -4,8 +4,14 @@ import { settle } from '@kerbwise/rules/payout';
 /** Whoever moves ledger lines, or changes a payout or where it goes, takes this lock first. */
 export const lockPayouts = (tx) => tx.lock('payouts');
 
-/** The unpaid lines, as `line`. */
-export const UNPAID = 'unpaid_lines unpaid JOIN ledger_lines line ON line.id = unpaid.line_id';
+/**
+ * Joins rows that have a `line_id` to their `line`. `OFFSET 0` keeps it a look-up by key: left to
+ * itself, the planner may read the whole ledger to find the lines of one host.
+ */
+export const WITH_LINE =
+  'CROSS JOIN LATERAL (SELECT * FROM ledger_lines WHERE id = line_id OFFSET 0) line';
+
+export const UNPAID = `unpaid_lines unpaid ${WITH_LINE}`;
 
 /** Ends a statement whose `WITH added AS (…)` inserted ledger lines. */
 const QUEUE_ADDED = 'INSERT INTO unpaid_lines (line_id, host_id) SELECT id, host_id FROM added';

@@ -4,7 +4,7 @@ import { localDate, wallClock } from '@kerbwise/rules/time';
 import { readBalances, readUncollected } from './balances.js';
 import { findBankAccount } from './bankAccounts.js';
 import { earnedByDay, totalsOf } from './figures.js';
-import { UNPAID, groupsOf } from './ledger.js';
+import { WITH_LINE, groupsOf } from './ledger.js';
 import { spacesWithOccupancy } from './occupancy.js';
 
 const WEEKS = 12;
@@ -12,14 +12,17 @@ const WEEKS = 12;
 /** From the year of the host's first earnings to the present one, latest first. */
 async function statementYears(db, hostId, nowMs) {
   const { first } = await db.one(
-    `SELECT least(
-       (SELECT min(period_start) FROM payouts WHERE host_id = $1),
-       (SELECT min(booked_at AT TIME ZONE '${PAYOUT_ZONE}')::date FROM ${UNPAID}
-        WHERE unpaid.host_id = $1)) AS first`,
+    `SELECT min(booked_at) AS first FROM (
+       SELECT line_id FROM unpaid_lines WHERE host_id = $1
+       UNION ALL
+       SELECT unnest(line_ids) FROM (SELECT line_ids FROM payouts WHERE host_id = $1
+                                     ORDER BY period_start, number LIMIT 1) earliest) own
+     ${WITH_LINE}`,
     [hostId],
   );
-  const { year } = wallClock(nowMs, PAYOUT_ZONE);
-  const count = first ? year - Number(first.slice(0, 4)) + 1 : 0;
+  const yearOf = (ms) => wallClock(ms, PAYOUT_ZONE).year;
+  const year = yearOf(nowMs);
+  const count = first ? year - yearOf(first.getTime()) + 1 : 0;
   return Array.from({ length: count }, (_, back) => year - back);
 }
 

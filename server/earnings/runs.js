@@ -1,11 +1,17 @@
 // A run is one transaction: it makes all of its payouts, or after a crash none.
 import { PAYOUT_ZONE, waitReason, weekStart } from '@kerbwise/rules/payout';
-import { localDate } from '@kerbwise/rules/time';
+import { MINUTE_MS, localDate } from '@kerbwise/rules/time';
 import { lockPayouts, takeLines, unpaidBalances } from './ledger.js';
 
 // A refund counts as soon as it is known, so that no run pays out money that has gone back.
 const DUE = `(line.booked_at <= $1 OR line.amount_minor < 0)
   AND unpaid.host_id IN (SELECT user_id FROM bank_accounts)`;
+
+// Stays that were over by Monday, but that no server has had its first try at ending and charging.
+const STILL_ENDING = `SELECT 1 FROM sessions
+  WHERE due_at <= $1 AND host_id IS NOT NULL AND least(actual_end, leave_by) <= $1 AND attempts = 0
+  LIMIT 1`;
+const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 
 const dateOf = (ms) => localDate(ms, PAYOUT_ZONE);
 
@@ -43,6 +49,17 @@ export function createRuns({ db, clock, log }) {
   }
 
   let seenMonday = '';
+  let waitingSince = null;
+
+  /** Whether to let the week's last stays reach the ledger first. A stuck one is not waited for. */
+  async function shouldWait(mondayMs) {
+    if (await db.one(STILL_ENDING, [new Date(mondayMs)])) {
+      waitingSince ??= performance.now();
+      if (performance.now() - waitingSince < LONGEST_WAIT_MS) return true;
+    }
+    waitingSince = null;
+    return false;
+  }
 
   return {
     runNow: () => db.transaction((tx) => pay(tx)),
@@ -51,7 +68,7 @@ export function createRuns({ db, clock, log }) {
     async sweep() {
       const mondayMs = weekStart(clock.now().getTime());
       const monday = dateOf(mondayMs);
-      if (monday === seenMonday) return;
+      if (monday === seenMonday || (await shouldWait(mondayMs))) return;
       const run = await db.transaction(async (tx) => {
         // This server's clock was set back, so the later Mondays are still to come.
         if (monday < seenMonday)

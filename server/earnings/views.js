@@ -1,4 +1,5 @@
 // Payouts and runs as the host and the operator see them.
+import { tidyIban } from '@kerbwise/rules/iban';
 import { found } from '../http/refusal.js';
 import { groupsOf } from './ledger.js';
 
@@ -38,7 +39,7 @@ export function operatorPayouts(db, { runId, state, q }, limit = null, offset = 
     q &&
       `(strpos(lower(display_name || ' ' || payouts.holder), lower(${value(q)})) > 0
         OR strpos(payouts.iban || upper(replace(payouts.id::text, '-', '')),
-                  ${value(q.replace(/(?<=.)[\s-]/g, '').toUpperCase())}) > 0)`,
+                  ${value(tidyIban(q) || q)}) > 0)`,
   ].filter(Boolean);
   return db.many(
     `${FOR_OPERATOR} WHERE ${conditions.join(' AND ') || 'true'}

@@ -121,6 +121,9 @@ main {
   justify-content: space-between;
   gap: 12px 24px;
 }
+.heading > :first-child {
+  flex: 1 1 280px;
+}
 .heading p {
   max-width: 70ch;
 }

@@ -14,7 +14,7 @@ const fieldsOf = (account) => ({
   holder: account?.holder ?? '',
   iban: printIban(account?.iban ?? ''),
   // Until one is chosen, the country follows the IBAN.
-  country: account?.country === bankCountry(account?.iban ?? '')?.code ? null : account.country,
+  country: account?.country,
   bic: null,
   town: account?.town ?? '',
 });

@@ -94,6 +94,7 @@ test('a payout opens down to its sessions, refunds and commission', async () => 
   };
   const items = [{ id: 2, kind: 'refund', amountMinor: -500, ...stay }];
   await renderScreen('Payout', {
+    now,
     params: { payoutId: 'p1' },
     answers: {
       'GET /payouts/p1': { ...PAYOUT, breakdown },
@@ -101,7 +102,12 @@ test('a payout opens down to its sessions, refunds and commission', async () => 
     },
   });
   await screen.findByText('Refund to AB-123');
-  for (const text of [/^Sent .*2031$/, '20% of €15.00', '-€3.00', /24.* – .*2031$/]) {
+  for (const text of [
+    /^Sent .*2031$/,
+    '20% of €15.00',
+    '-€3.00',
+    /^(24 Feb – 2 Mar|Feb 24 – Mar 2)$/,
+  ]) {
     expect(screen.getByText(text)).toBeTruthy();
   }
 });

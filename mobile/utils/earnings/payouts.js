@@ -1,3 +1,5 @@
+import { serverNow } from '../clock';
+
 /** The tone and icon of each `payoutStatus`. */
 export const STATUS_LOOKS = {
   pending: { tone: 'brand', icon: 'clock-outline' },
@@ -14,10 +16,10 @@ export const shortIban = (iban) => `${iban.slice(0, 2)}\u00a0••••\u00a0$
 export const dayAndMonth = (date, locale) =>
   new Date(date).toLocaleDateString(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' });
 
-/** `4 Jan – 10 Jan 2027`, with both years where they differ. */
+/** `4 Jan – 10 Jan`, with the year of a date that is not in the present one. */
 export function periodText({ periodStart, periodEnd }, format) {
-  const end = format.date(periodEnd, 'UTC');
-  if (periodStart === periodEnd) return end;
-  const sameYear = periodStart.slice(0, 4) === periodEnd.slice(0, 4);
-  return `${sameYear ? dayAndMonth(periodStart, format.locale) : format.date(periodStart, 'UTC')} – ${end}`;
+  const thisYear = String(new Date(serverNow()).getFullYear());
+  const text = (date) =>
+    date.startsWith(thisYear) ? dayAndMonth(date, format.locale) : format.date(date, 'UTC');
+  return periodStart === periodEnd ? text(periodEnd) : `${text(periodStart)} – ${text(periodEnd)}`;
 }

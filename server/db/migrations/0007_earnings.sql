@@ -91,6 +91,7 @@ CREATE TABLE ledger_lines (
   returned_payout_id uuid REFERENCES payouts
 );
 CREATE INDEX ON ledger_lines (session_id);
+CREATE INDEX ON ledger_lines (id) WHERE amount_minor < 0;
 CREATE UNIQUE INDEX ON ledger_lines (returned_payout_id) WHERE returned_payout_id IS NOT NULL;
 
 CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$

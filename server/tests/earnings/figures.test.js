@@ -45,6 +45,9 @@ describe('the weekly run', () => {
       start: '2031-05-26T08:00:00Z',
       plannedEnd: '2031-05-26T09:00:00Z',
     });
+    // As when another server, or a sweep already under way, gets to the run before the stays end.
+    server.clock.set({ now: new Date('2031-05-27T10:00:00Z') });
+    await server.features.earnings.sweep();
     await setClock('2031-05-27T10:00:00Z');
     assert.deepEqual(await periodsOf(host), [[1600, '2031-05-05', '2031-05-25']]);
     assert.deepEqual(await host.balance(), [1600, 1600, 0]);
