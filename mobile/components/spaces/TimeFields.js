@@ -4,12 +4,12 @@ import { serverNow } from '../../utils/clock';
 import { blockedDatesAhead, eventTimes, regionOf } from '../../utils/spaces/form';
 import { DateTimeField, Stack, Text } from '../kit';
 import { BlockedDates } from './BlockedDates';
+import { formPart } from './formPart';
 import { WeekGrid } from './WeekGrid';
 
 const EVENT_DAYS_AHEAD = 365;
 
-/** An event's start and end, or else the weekly hours and blocked dates. */
-export function TimeFields({ form, change, errors }) {
+function Fields({ form, change, errors }) {
   const { t } = useTranslation('spaces');
   const format = useFormat();
   const { timezone } = regionOf(form);
@@ -55,3 +55,13 @@ export function TimeFields({ form, change, errors }) {
     </Stack>
   );
 }
+
+/** An event's start and end, or else the weekly hours and blocked dates. */
+export const TimeFields = formPart(Fields, [
+  'type',
+  'pin',
+  'eventStart',
+  'eventEnd',
+  'availability',
+  'blockedDates',
+]);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, ErrorNote, Field, Row, Rows, Stack, Text, TextField } from '../../components/kit';
+import { formPart } from '../../components/spaces/formPart';
 import { PinPreview } from '../../components/spaces/PinPreview';
 import { usePosition } from '../../context/PositionContext';
 import { usePlaceSearch } from '../../hooks/map/usePlaceSearch';
@@ -11,7 +12,7 @@ import { PinChooser } from './PinChooser';
 
 const SUGGESTIONS = 4;
 
-export function AddressFields({ form: { address, pin }, change, errors }) {
+function Fields({ form: { address, pin }, change, errors }) {
   const { t } = useTranslation('spaces');
   const { position } = usePosition();
   const [typing, setTyping] = useState(false);
@@ -86,3 +87,5 @@ export function AddressFields({ form: { address, pin }, change, errors }) {
     </Stack>
   );
 }
+
+export const AddressFields = formPart(Fields, ['address', 'pin']);

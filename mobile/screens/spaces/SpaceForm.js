@@ -20,6 +20,8 @@ import { usePhotoUploads } from '../../hooks/spaces/usePhotoUploads';
 import { useSpaceSaving } from '../../hooks/spaces/useSpaceSaving';
 import { useFrameInsets } from '../../hooks/useFrameInsets';
 import { useServerConfig } from '../../hooks/useServerConfig';
+import { serverNow } from '../../utils/clock';
+import { eventTimes } from '../../utils/spaces/form';
 import { AddressFields } from './AddressFields';
 import { NearbyPrices } from './NearbyPrices';
 
@@ -118,7 +120,7 @@ export function SpaceForm({ title, space, draft }) {
               { value: 'event', icon: 'calendar-star', label: t('type.event') },
             ]}
             value={form.type}
-            onChange={(type) => change({ type })}
+            onChange={(type) => change({ type, eventStart: eventTimes(form, serverNow()).startMs })}
           />
           {input('capacity', { inputMode: 'numeric', maxLength: 4 })}
         </Stack>,
