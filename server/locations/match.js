@@ -1,39 +1,46 @@
 // Finds the locations that other sources already know for a source's new records.
 import { boundsAround, distanceM } from '@kerbwise/rules/geo';
-import { marksDiffer, nameKey, nameLikeness } from './names.js';
+import { cluesOf, contradict, nameKey, nameLikeness } from './names.js';
 
-/** How far apart two sources may put one car park: one gives the entrance, another the middle. */
-export const NEAR_M = 150;
+// How far apart two sources may put one car park: one gives the entrance, another the middle.
+// The weaker the sign that it is one, the closer they must be.
+export const SAME_NAME_M = 250;
+const SAME_CODE_M = 150;
+const LIKE_NAME_M = 75;
 // A ref such as `osm:way/123` means the same everywhere. A bare `17` may be a coincidence.
 const SHARED_REF_M = 1000;
-const STRIPS_PER_DEGREE = 300;
-const LEAST_LIKENESS = 0.4;
+const LEAST_LIKENESS = 0.5;
 const ZONE_SCORE = 0.95;
 const REF_SCORE = 3;
+// A strip is higher than the circle that is searched, which so touches at most two.
+const STRIPS_PER_DEGREE = 200;
 
 const stripAt = (lat) => Math.floor(lat * STRIPS_PER_DEGREE);
 const zoneKey = ({ zoneCode }) => zoneCode?.replace(/[\s-]/g, '').toUpperCase();
 
-/** Where a record is filed for its neighbours to find, or null if nothing could match it. */
-export const stripOf = ({ lat, facts }) => (facts.name || facts.zoneCode ? stripAt(lat) : null);
+/** How a record is filed for its neighbours to find: `{strip, clues}`, unless nothing could match it. */
+export function filingOf({ lat, facts }) {
+  const clues = cluesOf(nameKey(facts.name)).concat(zoneKey(facts) || []);
+  return clues.length > 0 ? { strip: stripAt(lat), clues } : {};
+}
 
-async function neighboursOf(tx, sourceId, records) {
-  const probes = records.flatMap((record, index) => {
-    if (record.strip === null) return [];
-    const { south, north, west, east } = boundsAround(record, NEAR_M);
+/** Other sources' records that are near one of ours and share a clue with it. */
+async function candidatesFor(tx, sourceId, records) {
+  const probes = records.flatMap(({ clues, ...record }, index) => {
+    if (!clues) return [];
+    const { south, north, west, east } = boundsAround(record, SAME_NAME_M);
     const strips = new Set([stripAt(south), stripAt(north)]);
-    return [...strips].map((strip) => ({ index, strip, south, north, west, east }));
+    return [...strips].map((strip) => ({ index, strip, west, east, clues }));
   });
   if (probes.length === 0) return [];
   return tx.many(
     `SELECT probe.index, near.*
-     FROM json_to_recordset($2) AS probe
-       (index int, strip int, south float8, north float8, west float8, east float8),
+     FROM json_to_recordset($2) AS probe (index int, strip int, west float8, east float8, clues text[]),
      LATERAL (
        SELECT location_id, lat, lng, facts->>'name' AS name, facts->>'zoneCode' AS zone_code
        FROM location_records
        WHERE strip = probe.strip AND lng BETWEEN probe.west AND probe.east
-         AND lat BETWEEN probe.south AND probe.north AND source_id <> $1 AND listed
+         AND source_id <> $1 AND listed AND clues && probe.clues
        OFFSET 0
      ) near`,
     [sourceId, JSON.stringify(probes)],
@@ -41,11 +48,13 @@ async function neighboursOf(tx, sourceId, records) {
 }
 
 /** How sure it is that two neighbours are one car park. Zero, unless name or zone code say so. */
-function scoreOf(ours, theirs) {
+function scoreOf(ours, theirs, metres) {
   const keys = [ours, theirs].map(({ name }) => nameKey(name ?? ''));
   const likeness = nameLikeness(...keys);
-  const sameZone = zoneKey(ours) && zoneKey(ours) === zoneKey(theirs) && !marksDiffer(...keys);
-  return (likeness >= LEAST_LIKENESS ? likeness : 0) + (sameZone ? ZONE_SCORE : 0);
+  const named = likeness >= LEAST_LIKENESS && metres <= (likeness < 1 ? LIKE_NAME_M : SAME_NAME_M);
+  const sameZone = zoneKey(ours) && zoneKey(ours) === zoneKey(theirs);
+  const zoned = sameZone && metres <= SAME_CODE_M && !contradict(...keys);
+  return (named ? likeness : 0) + (zoned ? ZONE_SCORE : 0);
 }
 
 async function locationsHeldBy(tx, sourceId, locationIds) {
@@ -64,17 +73,18 @@ async function locationsHeldBy(tx, sourceId, locationIds) {
 export async function matchRecords(tx, sourceId, records, sameRefs) {
   const byRef = new Map(records.map((record) => [record.ref, record]));
   const pairs = [];
-  const consider = (record, other, limitM, score) => {
+  const consider = (record, other, scoreAt) => {
     const metres = distanceM(record, other);
-    if (score > 0 && metres <= limitM) pairs.push({ record, id: other.locationId, score, metres });
+    const score = scoreAt(metres);
+    if (score > 0) pairs.push({ record, id: other.locationId, score, metres });
   };
-  for (const other of sameRefs) {
-    const record = byRef.get(other.ref);
-    if (record) consider(record, other, other.ref.includes(':') ? SHARED_REF_M : NEAR_M, REF_SCORE);
+  for (const other of sameRefs.filter(({ ref }) => byRef.has(ref))) {
+    const limitM = other.ref.includes(':') ? SHARED_REF_M : SAME_CODE_M;
+    consider(byRef.get(other.ref), other, (metres) => (metres <= limitM ? REF_SCORE : 0));
   }
-  for (const other of await neighboursOf(tx, sourceId, records)) {
+  for (const other of await candidatesFor(tx, sourceId, records)) {
     const record = records[other.index];
-    consider(record, other, NEAR_M, scoreOf(record.facts, other));
+    consider(record, other, (metres) => scoreOf(record.facts, other, metres));
   }
   if (pairs.length === 0) return;
 

@@ -3,7 +3,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { boundsAround } from '@kerbwise/rules/geo';
 import { locate } from '../places/locate.js';
-import { NEAR_M, matchRecords, stripOf } from './match.js';
+import { SAME_NAME_M, filingOf, matchRecords } from './match.js';
 import { createLocations, mergeLocations } from './merge.js';
 
 const OUR_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -19,7 +19,7 @@ function toRecord({ ref, lat, lng, ...row }) {
     details: row.details,
   };
   const digest = hash('sha1', JSON.stringify([lat, lng, facts]), 'base64url').slice(0, 16);
-  return { ref, lat, lng, facts, digest, strip: stripOf({ lat, facts }), place: row.place };
+  return { ref, lat, lng, facts, digest,  place: row.place };
 }
 
 /** Settles the records whose ref is one of our own location ids. */
@@ -51,7 +51,7 @@ async function findByRefs(tx, sourceId, records) {
 async function lockRegions(tx, records) {
   const regions = new Set();
   for (const record of records) {
-    const { south, north, west, east } = boundsAround(record, NEAR_M);
+    const { south, north, west, east } = boundsAround(record, SAME_NAME_M);
     for (const lat of [south, north]) {
       for (const lng of [west, east]) regions.add(`${Math.floor(lat)} ${Math.floor(lng)}`);
     }
@@ -72,11 +72,11 @@ async function withoutHeld(tx, ids) {
 function saveRecords(tx, sourceId, records) {
   const rows = records.map(({ place, settled, ...row }) => row);
   return tx.run(
-    `INSERT INTO location_records (source_id, ref, location_id, lat, lng, strip, facts, digest)
+    `INSERT INTO location_records (source_id, ref, location_id, lat, lng, strip, clues, facts, digest)
      SELECT $1, * FROM json_to_recordset($2) AS record (ref text, "locationId" uuid, lat float8,
-       lng float8, strip int, facts jsonb, digest text)
-     ON CONFLICT (ref, source_id) DO UPDATE SET (lat, lng, strip, facts, digest, listed) =
-       (excluded.lat, excluded.lng, excluded.strip, excluded.facts, excluded.digest, true)`,
+       lng float8, strip int, clues text[], facts jsonb, digest text)
+     ON CONFLICT (ref, source_id) DO UPDATE SET (lat, lng, strip, clues, facts, digest, listed) = (
+       excluded.lat, excluded.lng, excluded.strip, excluded.clues, excluded.facts, excluded.digest, true)`,
     [sourceId, JSON.stringify(rows)],
   );
 }
@@ -106,7 +106,8 @@ export async function resolveLocations(tx, sourceId, rows, { bulk = false, count
 
   const changed = unsettled();
   if (changed.length > 0) {
-    const unplaced = () => changed.filter((record) => !record.locationId);
+    for (const record of changed) Object.assign(record, filingOf(record));
+ const unplaced =  () => changed.filter((record) => !record.locationId);
     const unknown = unplaced();
     await matchRecords(tx, sourceId, unknown, sameRefs);
     const touched = [...new Set(changed.flatMap((record) => record.locationId ?? []))];

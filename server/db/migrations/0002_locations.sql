@@ -24,8 +24,10 @@ CREATE TABLE location_records (
   location_id uuid NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
-  -- The strip of latitude in which neighbours look for it. Null if it has nothing to be matched by.
+  -- The strip of latitude in which neighbours look for it, and scraps of its name and zone code
+  -- that a match must share. Both null if it has nothing to be matched by.
   strip integer,
+  clues text[],
   -- name, address, zoneCode, hasEvCharging, source, demo, details
   facts jsonb NOT NULL,
   -- Of the position and the facts, to tell quickly that nothing has changed.

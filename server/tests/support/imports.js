@@ -28,3 +28,12 @@ export function scratchFile(name, content) {
   writeFileSync(file, content);
   return file;
 }
+
+/** Differs once any row of what imports write has been added, removed or written again. */
+export function fingerprint({ db }) {
+  const tables = ['locations', 'location_records', 'offers', 'providers', 'places', 'place_keys'];
+  const sums = tables.map(
+    (table) => `(SELECT count(*) || ' ' || sum(xmin::text::bigint) FROM ${table}) AS ${table}`,
+  );
+  return db.one(`SELECT ${sums.join(', ')}`);
+}
