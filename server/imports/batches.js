@@ -1,4 +1,5 @@
 // Checks what a reader yields, reports what is wrong with it, and sorts the rest into batches.
+import { setImmediate } from 'node:timers/promises';
 import { distanceM } from '@kerbwise/rules/geo';
 import { tariffSchema } from '@kerbwise/rules/tariff';
 import { SAME_PLACE_M } from './ownIds.js';
@@ -7,7 +8,11 @@ import { tally } from './report.js';
 import { readText } from './values.js';
 
 const BATCH_ROWS = 4000;
+const ROWS_PER_TURN = 50;
 const MAX_ROWS_PER_ID = 50;
+// Making a name searchable costs more than all the rest of its car park's import.
+const MAX_SEARCHABLE = 50_000;
+const NOT_SEARCHABLE = `on the map, but not in search, which takes ${MAX_SEARCHABLE} car park names from a file`;
 
 function checkedPrice(row, localCurrency) {
   const price = row.readPrice?.(localCurrency);
@@ -71,6 +76,7 @@ function whyNotAnOffer(row, first) {
 /** Yields `{carParks, places}`. `skippedRefs` gets the refs of rows that could not be read. */
 export async function* batchesOf(rows, source, report, skippedRefs) {
   const firstByRef = new Map();
+let named = 0;
   let batch = { carParks: [], places: [] };
 
   function addCarPark(row) {
@@ -86,10 +92,15 @@ export async function* batchesOf(rows, source, report, skippedRefs) {
     carPark.firstPrice = Boolean(carPark.offer) && first.prices++ === 0;
     firstByRef.set(row.ref, source.rowsAreOffers && first);
     batch.carParks.push(carPark);
-    if (carPark.name && carPark.number === 0) batch.places.push(searchRowOf(carPark));
+    if (!carPark.name || carPark.number > 0) return;
+    if (++named <= MAX_SEARCHABLE) batch.places.push(searchRowOf(carPark));
+    else tally(report.notes, NOT_SEARCHABLE, row.at);
   }
 
-  for await (const row of rows) {
+  let count = 0;
+for await (const row of rows) {
+// Lets the batch that is being written hear its answers and send its next statement.
+if (++count % ROWS_PER_TURN === 0) await setImmediate();
     if (row.place) batch.places.push(row.place);
     else if (row.note) tally(report.notes, row.note, row.at);
     else if (row.fault) {

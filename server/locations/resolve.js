@@ -112,7 +112,9 @@ export async function resolveLocations(tx, sourceId, rows, { bulk = false, count
     await matchRecords(tx, sourceId, unknown, sameRefs);
     const touched = [...new Set(changed.flatMap((record) => record.locationId ?? []))];
     const firsts = unplaced();
-    for (const record of firsts) record.locationId = randomUUID();
+    // Ids that follow each other fill a few pages of each index, not one page each.
+const stem = randomUUID().slice(0, -6);
+firsts.forEach((record, i) => (record.locationId = stem + i.toString(16).padStart(6, '0')));
     if (counts) {
       counts.added += firsts.length;
       counts.matched += unknown.length - firsts.length;

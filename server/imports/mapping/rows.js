@@ -1,4 +1,5 @@
 // Turns the rows of a table, or the properties of features, into car parks by a mapping.
+import { hash } from 'node:crypto';
 import { readPosition } from '../positions.js';
 import {
   readCount,
@@ -51,7 +52,8 @@ function positionOf({ columns }, row, centre) {
 function idOf({ columns }, row, { lat = 0, lng = 0 }) {
   if (columns.id) return row.field('id');
   const name = plain(row.field('name'));
-  return [name, ...[lat, lng].map((degrees) => degrees.toFixed(name ? 2 : 5))].join(' ');
+  const place = [lat, lng].map((degrees) => degrees.toFixed(name ? 2 : 5));
+  return hash('sha1', [name, ...place].join(' ')).slice(0, 16);
 }
 
 /** The car park in a row. `cell(name)` gives a column's text; `centre` is that of its geometry. */

@@ -97,6 +97,7 @@ describe('real open data', { skip: withoutOpenData }, () => {
   });
 
   test('two hours at Place Vendôme cost 10.40 EUR, with their source', async () => {
+    await server.features.offers.sweep();
     const driver = await server.newUser();
     const { locations, offers } = await driver.ok.get(
       '/offers?lat=48.867835&lng=2.330001&radius=100&duration=120',
@@ -121,7 +122,7 @@ describe('real open data', { skip: withoutOpenData }, () => {
     const merged = pairs.filter(([, a, b]) => idOf.has(a) && idOf.get(a) === idOf.get(b));
     const right = merged.filter(([label]) => label === 'same');
     t.diagnostic(`${pairs.length} pairs, ${same.length} same, ${merged.length} merged, ${right.length} rightly`);
-    assert.equal(right.length, merged.length);
+    assert.deepEqual(merged.filter(([label]) => label !== 'same'), []);
     assert.ok(right.length / same.length >= 0.85);
   });
 
