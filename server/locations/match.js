@@ -1,6 +1,6 @@
 // Finds the locations that other sources already know for a source's new records.
 import { boundsAround, distanceM } from '@kerbwise/rules/geo';
-import { cluesOf, contradict, nameKey, nameLikeness } from './names.js';
+import { cluesOf, contradict, nameKey, nameLikeness, sharedWording } from './names.js';
 
 // How far apart two sources may put one car park: one gives the entrance, another the middle.
 // The weaker the sign that it is one, the closer they must be.
@@ -54,7 +54,7 @@ function scoreOf(ours, theirs, metres) {
   const named = likeness >= LEAST_LIKENESS && metres <= (likeness < 1 ? LIKE_NAME_M : SAME_NAME_M);
   const sameZone = zoneKey(ours) && zoneKey(ours) === zoneKey(theirs);
   const zoned = sameZone && metres <= SAME_CODE_M && !contradict(...keys);
-  return (named ? likeness : 0) + (zoned ? ZONE_SCORE : 0);
+  return (named ? likeness + sharedWording(...keys) / 20 : 0) + (zoned ? ZONE_SCORE : 0);
 }
 
 async function locationsHeldBy(tx, sourceId, locationIds) {

@@ -8,7 +8,9 @@ const INDOOR = wordSet(`
   garage garagen parkhaus parkgarage tiefgarage grossgarage parkdeck parkeergarage autosilo
   souterrain storey multistorey mscp parkeringshus tg ph
 `);
-const OUTDOOR = wordSet('parkplatz parkplatze terrein parkeerterrein parkeringsplats enclos surface');
+const OUTDOOR = wordSet(
+  'parkplatz parkplatze terrein parkeerterrein parkeringsplats enclos surface',
+);
 const OPERATORS = wordSet(`
   indigo qpark apcoa interparking contipark effia saemes saba empark ncp aimo europark metpark
   urbis lpa parcus tbm
@@ -44,12 +46,13 @@ const fold = (name) =>
     .replace(/str\b/g, 'strasse')
     .replace(/(?<=[a-z]{6})(?<!parkeer)(garage|parkhaus|parkplatz)\b/g, ' $1');
 
-/** What a name says: its telling `words`, its `marks`, whether it is `indoor`, and its `operator`. */
+/** What a name says: `all` its words, the telling `words`, its `marks`, whether it is `indoor`, and its `operator`. */
 export function nameKey(name = '') {
   const all = fold(name).match(/[a-z]+|\d+/g) ?? [];
   const telling = all.filter(isTelling).map((word) => SPELLINGS.get(word) ?? word);
   const [indoor, outdoor] = [INDOOR, OUTDOOR].map((list) => all.some((word) => list.has(word)));
   return {
+    all,
     words: telling.filter((word) => !isMark(word)),
     marks: telling.filter(isMark).sort().join() || undefined,
     indoor: indoor === outdoor ? undefined : indoor,
@@ -77,3 +80,7 @@ export function nameLikeness(a, b) {
   const contained = fewer.words.every((word) => more.words.includes(word));
   return contained ? fewer.words.length / more.words.length : 0;
 }
+
+/** From 0 to 1: how much of their wording, fillers included, two names share. It settles ties. */
+export const sharedWording = (a, b) =>
+  a.all.filter((word) => b.all.includes(word)).length / Math.max(a.all.length, b.all.length, 1);

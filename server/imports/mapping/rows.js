@@ -50,7 +50,8 @@ function positionOf({ columns }, row, centre) {
 
 /** Without an id column, a car park is known by its name and its place to about a kilometre. */
 function idOf({ columns }, row, { lat = 0, lng = 0 }) {
-  if (columns.id) return row.field('id');
+  // Some programs write the whole number 70 as 70.0.
+  if (columns.id) return row.field('id').replace(/^(\d+)[.,]0$/, '$1');
   const name = plain(row.field('name'));
   const place = [lat, lng].map((degrees) => degrees.toFixed(name ? 2 : 5));
   return hash('sha1', [name, ...place].join(' ')).slice(0, 16);

@@ -39,11 +39,15 @@ describe('real open data', { skip: withoutOpenData }, () => {
 
   async function totalsAt(ref, ...hours) {
     const offer = await server.db.one('SELECT tariff FROM offers WHERE ref = $1', [`0 ${ref}`]);
-    const stay = (length) => ({ startMs: MONDAY, seconds: length * 3600, timezone: 'Europe/Paris' });
+    const stay = (length) => ({
+      startMs: MONDAY,
+      seconds: length * 3600,
+      timezone: 'Europe/Paris',
+    });
     return offer && hours.map((length) => priceStay(offer.tariff, stay(length))?.totalMinor);
   }
 
-  test('every OpenStreetMap file of car parks imports, with every car park accounted for', async () => {
+  test('the OpenStreetMap files import, with every car park accounted for', async () => {
     const files = osmFiles('parking', 'full', 'geojson', 'overpass');
     const reports = await importInto(server, { format: 'osm' }, ...files);
     const seenIn = (name) => {
@@ -64,7 +68,9 @@ describe('real open data', { skip: withoutOpenData }, () => {
 
   test('OpenStreetMap addresses reach the geocoder', async () => {
     // The embedded engine is too slow for them all.
-    const files = osmFiles('addresses').filter((file) => !server.db.embedded || /krems|rome/.test(file));
+    const files = osmFiles('addresses').filter(
+      (file) => !server.db.embedded || /krems|rome/.test(file),
+    );
     const reports = await importInto(server, { format: 'osm' }, ...files);
     assert.ok(reports.every((report) => report.places > 100));
     const driver = await server.newUser();
@@ -121,8 +127,13 @@ describe('real open data', { skip: withoutOpenData }, () => {
     const same = pairs.filter(([label]) => label === 'same');
     const merged = pairs.filter(([, a, b]) => idOf.has(a) && idOf.get(a) === idOf.get(b));
     const right = merged.filter(([label]) => label === 'same');
-    t.diagnostic(`${pairs.length} pairs, ${same.length} same, ${merged.length} merged, ${right.length} rightly`);
-    assert.deepEqual(merged.filter(([label]) => label !== 'same'), []);
+    t.diagnostic(
+      `${pairs.length} pairs, ${same.length} same, ${merged.length} merged, ${right.length} rightly`,
+    );
+    assert.deepEqual(
+      merged.filter(([label]) => label !== 'same'),
+      [],
+    );
     assert.ok(right.length / same.length >= 0.85);
   });
 
