@@ -15,8 +15,8 @@ async function statementYears(db, hostId, nowMs) {
     `SELECT min(booked_at) AS first FROM (
        SELECT line_id FROM unpaid_lines WHERE host_id = $1
        UNION ALL
-       SELECT unnest(line_ids) FROM (SELECT line_ids FROM payouts WHERE host_id = $1
-                                     ORDER BY period_start, number LIMIT 1) earliest) own
+       SELECT unnest(line_ids) FROM payouts WHERE host_id = $1
+         AND period_start = (SELECT min(period_start) FROM payouts WHERE host_id = $1)) own
      ${WITH_LINE}`,
     [hostId],
   );

@@ -129,3 +129,10 @@ td {
 td .muted {
   font-size: 0.8125rem;
 }
+
+dialog .facts {
+  grid-template-columns: minmax(0, 1fr);
+}
+dialog .figures {
+  column-gap: 24px;
+}
