@@ -1,7 +1,8 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGround } from '../../hooks/map/useGround';
+import { useStableHandler } from '../../hooks/map/useStableHandler';
 import { MapCredits } from './MapCredits';
 import { createBrowserMap } from './web/browserMap';
 
@@ -23,26 +24,23 @@ export function MapCanvas({
 }) {
   const { t } = useTranslation('map');
   const element = useRef(null);
-  const listeners = useRef(null);
+  const pressPin = useStableHandler(onPinPress);
+  const tellView = useStableHandler(onViewChange);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
   const ground = useGround(view);
 
   useLayoutEffect(() => {
-    listeners.current = { onViewChange, onPinPress };
-  });
-
-  useLayoutEffect(() => {
     const created = createBrowserMap(element.current, {
-      onPinPress: (id) => listeners.current.onPinPress?.(id),
+      onPinPress: pressPin,
       onRest(next) {
-        setView(next);
-        listeners.current.onViewChange?.(next);
+        startTransition(() => setView(next));
+        tellView(next);
       },
     });
     setMap(created);
     return created.remove;
-  }, []);
+  }, [pressPin, tellView]);
 
   useLayoutEffect(() => map?.setCovered(top, bottom), [map, top, bottom]);
   useLayoutEffect(() => map?.moveTo(focus), [map, focus]);

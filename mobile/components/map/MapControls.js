@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '../../utils/theme';
@@ -6,44 +7,45 @@ import { ArrivalChip } from './ArrivalChip';
 import { DurationChip } from './DurationChip';
 import { MaxPriceChip } from './MaxPriceChip';
 
-export const CONTROLS_HEIGHT = sizes.field + sizes.touch + 3 * space.s;
-
-/** The search pill and the filters, over the top of the map. `local` is the currency and zone in view. */
-export function MapControls({
-  destination,
-  stay,
+/** The search pill and the filters. `localCurrency` and `timezone` are those of the places in view. */
+export const MapControls = memo(function MapControls({
+  placeName,
+  minutes,
+  start,
   filters,
-  local,
+  localCurrency,
+  timezone,
   onSearch,
   onLocate,
-  onStay,
+  onMinutes,
+  onStart,
   onFilters,
 }) {
   const { t } = useTranslation('map');
-  // A limit is kept while the map is in another currency's country, where it does not apply.
-  const currency = local.currency ?? filters.currency;
+  // A limit in another currency than the local one does not apply, so the chip shows none.
+  const currency = localCurrency ?? filters.currency;
   const toggle = (name) => ({
     floating: true,
     role: 'checkbox',
     selected: Boolean(filters[name]),
-    onPress: () => onFilters({ [name]: !filters[name] }),
+    onPress: () => onFilters({ ...filters, [name]: !filters[name] }),
   });
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
         <Touchable
-          aria-label={[t('search.title'), destination?.name ?? t('search.prompt')].join(': ')}
+          aria-label={[t('search.title'), placeName ?? t('search.prompt')].join(': ')}
           style={styles.search}
           onPress={onSearch}
         >
           <Icon name="magnify" />
           <Text
-            variant={destination?.name ? 'strong' : 'row'}
-            color={destination?.name ? 'text' : 'secondary'}
+            variant={placeName ? 'strong' : 'row'}
+            color={placeName ? 'text' : 'secondary'}
             numberOfLines={1}
             style={styles.place}
           >
-            {destination?.name ?? t('search.prompt')}
+            {placeName ?? t('search.prompt')}
           </Text>
         </Touchable>
         <IconButton
@@ -59,24 +61,19 @@ export function MapControls({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        <DurationChip floating minutes={stay.minutes} onChange={(minutes) => onStay({ minutes })} />
-        <ArrivalChip
-          floating
-          start={stay.start}
-          timezone={local.timezone}
-          onChange={(start) => onStay({ start })}
-        />
+        <DurationChip floating minutes={minutes} onChange={onMinutes} />
+        <ArrivalChip floating start={start} timezone={timezone} onChange={onStart} />
         <Chip icon="leaf" label={t('filters.green')} {...toggle('green')} />
         <Chip icon="flash" label={t('tags.charging')} {...toggle('ev')} />
         <MaxPriceChip
           minor={filters.currency === currency ? filters.maxPriceMinor : null}
           currency={currency}
-          onChange={(maxPriceMinor) => onFilters({ maxPriceMinor, currency })}
+          onChange={(maxPriceMinor) => onFilters({ ...filters, maxPriceMinor, currency })}
         />
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },

@@ -24,6 +24,8 @@ export function PlaceList({ comparison: { matches, stale, credits }, minutes, bo
   );
   return (
     <FlashList
+      // A new order starts at the top, and recycled rows would be read out in the old one.
+      key={`${order} ${minutes}`}
       testID="place-list"
       data={rows}
       keyExtractor={({ location }) => location.id}

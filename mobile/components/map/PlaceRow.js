@@ -39,8 +39,8 @@ export const PlaceRow = memo(function PlaceRow({ match, kg, grey, onPress }) {
           <Text variant="strong" numberOfLines={2}>
             {location.name}
           </Text>
-          <Text variant="small" numberOfLines={1}>
-            {[way, sellers].filter(Boolean).join(' · ')}
+          <Text variant="small">
+            {[way, sellers, offer?.demo && t('demoData')].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <Text

@@ -13,6 +13,7 @@ export function CheaperHint({ alternative: { location, offer, extraMinor }, onPr
   const detail = [
     t('map:walk', { minutes: walkMinutes(location.distanceM) }),
     words.total(offer),
+    offer.demo && t('demoData'),
     !offer.bookable && t('map:tags.payOnSite'),
   ];
   return (

@@ -5,7 +5,7 @@ import { usePriceWords } from '../../hooks/map/usePriceWords';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, space } from '../../utils/theme';
 import { GreenBadge } from '../climate/GreenBadge';
-import { Badge, Icon, Stack, Text, Touchable } from '../kit';
+import { Badge, DemoBadge, Icon, Stack, Text, Touchable } from '../kit';
 
 function useRefusalText(offer, stay) {
   const { t } = useTranslation('parking');
@@ -36,7 +36,7 @@ function useSourceText({ providerKind, fetchedAt }, credits = []) {
 export function OfferCard({
   offer,
   stay,
-  credits,
+  location,
   kg,
   cheapest,
   saving,
@@ -48,7 +48,7 @@ export function OfferCard({
   const format = useFormat();
   const words = usePriceWords();
   const refusal = useRefusalText(offer, stay);
-  const source = useSourceText(offer, credits);
+  const source = useSourceText(offer, location.credits);
   const money = (minor) => format.money(minor, offer.currency);
   const lines = offer.price ? priceLines(offer.price) : [];
   const details = [
@@ -65,6 +65,8 @@ export function OfferCard({
     offer.isGreen && <GreenBadge key="green" kg={offer.price ? kg : undefined} />,
     !offer.bookable && <Badge key="onSite" label={t('map:tags.payOnSite')} />,
     offer.zoneCode && <Badge key="zone" label={t('offers.zone', { code: offer.zoneCode })} />,
+    // A made-up place says so once, in its heading.
+    offer.demo && !location.demo && <DemoBadge key="demo" />,
   ].filter(Boolean);
 
   return (
@@ -98,7 +100,7 @@ export function OfferCard({
         ))}
         {saving && (
           <Text variant="label" color="amberText">
-            {t('offers.saves', {
+            {t(saving.against.bookable ? 'offers.saves' : 'offers.savesOnSite', {
               amount: money(saving.minor),
               name: words.provider(saving.against),
             })}

@@ -31,7 +31,7 @@ export function OfferList({ location, offers, chosen, onChoose, ...card }) {
             key={offer.id}
             {...card}
             offer={offer}
-            credits={location.credits}
+            location={location}
             cheapest={offers.length > 1 && isCheapest(offer, lowest)}
             saving={isCheapest(offer, lowest) ? savingOf(offer, offers) : null}
             selected={offer === chosen}

@@ -5,7 +5,7 @@ import { isWalkable, walkMinutes } from '../../utils/map/walking';
 import { Badge, DemoBadge, Stack, Text } from '../kit';
 
 /** `from` is the point that the distance is measured from, with its `kind` and `name`. */
-export function PlaceHeading({ location, from, demo }) {
+export function PlaceHeading({ location, from }) {
   const { t } = useTranslation('parking');
   const format = useFormat();
   const metres = from && distanceM(from, location);
@@ -21,7 +21,7 @@ export function PlaceHeading({ location, from, demo }) {
     location.customersOnly && (
       <Badge key="customers" tone="amber" label={t('map:tags.customers')} />
     ),
-    demo && <DemoBadge key="demo" />,
+    location.demo && <DemoBadge key="demo" />,
   ].filter(Boolean);
   return (
     <Stack gap="s">

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { usePosition } from '../../context/PositionContext';
 import { compare, localOf, originOf } from '../../utils/map/places';
 import { areaOf, holds } from '../../utils/map/view';
@@ -13,7 +13,9 @@ export function useComparison({ view, stay, filters, destination }) {
   const online = useOnline();
   const { position } = usePosition();
   const area = useMemo(() => view && areaOf(view), [view]);
-  const { places, ...loading } = usePlaces(area, stay);
+  const { places: latest, loading, ...answer } = usePlaces(area, stay);
+  // Hundreds of new places are priced between frames, rather than in the middle of a gesture.
+  const places = useDeferredValue(latest);
 
   const inView = useMemo(
     () => (area ? places.filter(({ location }) => holds(view, location)) : []),
@@ -24,7 +26,7 @@ export function useComparison({ view, stay, filters, destination }) {
     [view, destination, position],
   );
   // Prices that cannot be renewed stay, in grey. Otherwise one that has run out is hidden.
-  const stale = !online || Boolean(loading.error);
+  const stale = !online || Boolean(answer.error);
   const matches = useMemo(
     () => compare(inView, { stay, filters, origin, expiredByMs: stale ? null : stay.nowMs }),
     [inView, stay, filters, origin, stale],
@@ -39,7 +41,8 @@ export function useComparison({ view, stay, filters, destination }) {
     [inView],
   );
   return {
-    ...loading,
+    ...answer,
+    loading: loading || !view || places !== latest,
     ...about,
     matches,
     origin,

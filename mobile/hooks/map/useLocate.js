@@ -1,18 +1,29 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useNotices } from '../../context/NoticeContext';
 import { usePosition } from '../../context/PositionContext';
+import { useStableHandler } from './useStableHandler';
 
-/** The driver's own request for their position. Where it is blocked, leads to the setting. */
-export function useLocate(onAsk) {
+/**
+ * `locate` is the driver's own request for their position, which leads to the setting where that is
+ * blocked. `trouble` is `denied` or `lost`, until they find their own way with a new `asked` place.
+ */
+export function useLocate(asked, onLocate) {
   const { t } = useTranslation('map');
   const { toast } = useNotices();
-  const { locate } = usePosition();
-  return async () => {
-    onAsk();
-    const answer = await locate();
+  const { status, locate: askAgain } = usePosition();
+  const [askedBefore, setAskedBefore] = useState(asked);
+
+  const locate = useStableHandler(async () => {
+    setAskedBefore(asked);
+    onLocate();
+    const answer = await askAgain();
     if (answer === 'granted') return;
     if (Platform.OS === 'web') toast(t('position.blocked'));
     else if (answer === 'blocked') await Linking.openSettings();
-  };
+  });
+
+  const troubled = asked === askedBefore && ['denied', 'lost'].includes(status);
+  return { locate, trouble: troubled ? status : null };
 }

@@ -42,11 +42,7 @@ export function PlaceComparison({
 
   return (
     <>
-      <PlaceHeading
-        location={location}
-        from={from}
-        demo={location.demo || offers.some(({ demo }) => demo)}
-      />
+      <PlaceHeading location={location} from={from} />
       {offers.length > 0 && (
         <Stack row wrap gap="s">
           <DurationChip minutes={stay.minutes} onChange={setMinutes} />

@@ -3,7 +3,7 @@ import { PIN, pinSize } from './pinLook';
 import { project } from './view';
 
 // More markers than this slow a phone's map, and tell a driver nothing more.
-const MOST = { bubble: 40, dot: 30, quiet: 25 };
+const MOST = { bubble: 40, dot: 20, quiet: 20 };
 const GAP = 4;
 const SMALL_TARGET = 28;
 const CLUSTER_REACH = 58;
@@ -33,7 +33,9 @@ export function spreadPins(pins, zoom) {
   }
   const bubbles = pins.filter(({ shape }) => shape === 'bubble');
   bubbles.forEach(place);
-  for (const pin of bubbles) place({ ...pin, shape: 'dot', text: '', glyphs: [] });
+  for (const pin of bubbles) {
+    if (counts.dot < MOST.dot) place({ ...pin, shape: 'dot', text: '', glyphs: [] });
+  }
   pins.filter(({ shape }) => shape === 'quiet').forEach(place);
   return [...placed.values()];
 }

@@ -9,7 +9,7 @@ import { isWalkable } from './walking';
 // Only the server knows a host's hours and bookings. Any other refusal follows from the tariff.
 const SPACE_REFUSALS = ['space_closed', 'space_full'];
 
-export const isSpaceRefusal = (refusal) => SPACE_REFUSALS.includes(refusal);
+const priced = new WeakMap();
 
 export function placesOf({ locations, offers }, seenAt) {
   const places = new Map(
@@ -27,10 +27,11 @@ export const stayAt = ({ timezone }, { startMs, minutes }) => ({
 });
 
 function repriced(offer, stay) {
-  const price = isSpaceRefusal(offer.refusal) ? null : priceStay(offer, stay);
+  const price = SPACE_REFUSALS.includes(offer.refusal) ? null : priceStay(offer, stay);
   return {
     ...offer,
     price,
+    untilMs: offer.validUntil ? Date.parse(offer.validUntil) : Infinity,
     totalMinor: price?.totalMinor ?? null,
     exact: price?.exact ?? false,
     refusal: price ? undefined : (stayRefusal(offer, stay) ?? offer.refusal),
@@ -38,11 +39,15 @@ function repriced(offer, stay) {
 }
 
 /** A place's offers priced for a stay, without those that ran out by `expiredByMs`, if given. */
-export function offersFor({ location, offers }, stay, expiredByMs) {
-  const here = stayAt(location, stay);
-  return offers
-    .filter(({ validUntil }) => !expiredByMs || !validUntil || Date.parse(validUntil) > expiredByMs)
-    .map((offer) => repriced(offer, here));
+export function offersFor(place, stay, expiredByMs) {
+  // A pan or a filter changes no price, so a place keeps those of its last stay.
+  let last = priced.get(place);
+  if (last?.stay !== stay) {
+    const here = stayAt(place.location, stay);
+    last = { stay, offers: place.offers.map((offer) => repriced(offer, here)) };
+    priced.set(place, last);
+  }
+  return expiredByMs ? last.offers.filter(({ untilMs }) => untilMs > expiredByMs) : last.offers;
 }
 
 /** The places that pass the filters, as `pinsOf` gives them, with distances from `origin`. */

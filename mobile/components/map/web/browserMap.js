@@ -38,7 +38,7 @@ export function createBrowserMap(element, { onRest, onPinPress }) {
     element.style.setProperty(`--${name}`, color);
   }
   const map = L.map(element, OPTIONS);
-  L.control.scale({ imperial: false, maxWidth: 72 }).addTo(map);
+  L.control.scale({ imperial: false, maxWidth: 72, updateWhenIdle: true }).addTo(map);
   const ground = createGround(map);
   let covered = { top: 0, bottom: 0 };
   let placed = false;

@@ -8,11 +8,9 @@ export function element(className, text = '') {
   return node;
 }
 
-export const iconOf = (node, options) =>
-  L.divIcon({ html: node, className: '', iconSize: [0, 0], ...options });
-
 /** Something drawn at a point that takes neither taps nor focus, and is not read out. */
-export function ornament(point, node, pane = 'shadowPane') {
+export function ornament(point, node) {
   node.setAttribute('aria-hidden', 'true');
-  return L.marker(point, { icon: iconOf(node), interactive: false, keyboard: false, pane });
+  const icon = L.divIcon({ html: node, className: '', iconSize: [0, 0] });
+  return L.marker(point, { icon, interactive: false, keyboard: false, pane: 'shadowPane' });
 }

@@ -82,12 +82,13 @@
   font-size: 12px;
   box-shadow: 0 2px 5px rgb(0 0 0 / 22%);
 }
-.kw-glyph {
-  width: 14px;
+.kw-pin-body:not([data-glyphs=''])::before {
+  content: attr(data-glyphs);
   font: 14px/1 MaterialDesignIcons;
+  letter-spacing: 1px;
 }
-.kw-glyph::before {
-  content: attr(data-glyph);
+.leaflet-zoom-anim .kw-pin {
+  transition: transform 0.25s cubic-bezier(0, 0, 0.25, 1);
 }
 
 .kw-position,
@@ -131,10 +132,8 @@
   font-style: italic;
 }
 .kw-walk {
-  padding: 0 4px;
-  background: var(--ground);
   color: var(--brand);
-  text-shadow: none;
+  translate: -50% -100%;
 }
 
 .kw-map .leaflet-bottom .leaflet-control-scale {

@@ -1,64 +1,79 @@
 import GLYPHS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import L from 'leaflet';
 import { PIN, PIN_TONES, lookOf, pinLevel, pinSize } from '../../../utils/map/pinLook';
-import { element, iconOf } from './elements';
+import { element } from './elements';
 
-function bodyOf(pin) {
-  const body = element('kw-pin-body');
+function dress(button, pin) {
+  const body = button.firstChild;
   const { fill, ink } = PIN_TONES[pin.tone];
   const { width, height } = pinSize(pin);
-  Object.assign(body.style, { background: fill, color: ink, height: `${height}px` });
+  button.className = `kw-pin kw-${pin.shape}`;
+  button.dataset.tone = pin.tone;
+  button.style.zIndex = pinLevel(pin);
+  body.style.cssText = `background:${fill};color:${ink};height:${height}px`;
   if (pin.shape !== 'bubble') body.style.width = `${width}px`;
-  for (const name of pin.glyphs) {
-    const glyph = element('kw-glyph');
-    glyph.dataset.glyph = String.fromCodePoint(GLYPHS[name]);
-    body.append(glyph);
-  }
-  body.append(pin.text);
-  return body;
+  body.dataset.glyphs = String.fromCodePoint(...pin.glyphs.map((name) => GLYPHS[name]));
+  body.textContent = pin.text;
 }
 
-/** Gives a function that shows pins, touching only those that changed. Each is a real button. */
+/**
+ * Gives a function that shows pins, touching only those that changed. They are plain buttons in the
+ * marker pane: a Leaflet marker is a compositing layer each, which takes several times as long.
+ */
 export function createPinLayer(map, onPress, getCovered) {
+  const pane = map.getPane('markerPane');
   const shown = new Map();
 
-  function add(pin) {
+  function place({ button }, { x, y }) {
+    button.style.transform = `translate(${Math.round(x)}px, ${Math.round(y)}px)`;
+  }
+
+  map.on('zoom viewreset', () =>
+    shown.forEach((entry) => place(entry, map.latLngToLayerPoint(entry.pin))),
+  );
+  map.on('zoomanim', ({ center, zoom }) => {
+    const corner = map.project(center, zoom).subtract(map.getSize().divideBy(2));
+    for (const entry of shown.values()) {
+      place(entry, map.containerPointToLayerPoint(map.project(entry.pin, zoom).subtract(corner)));
+    }
+  });
+
+  function create() {
     const button = document.createElement('button');
-    const marker = L.marker(pin, { icon: iconOf(button), keyboard: false, autoPanOnFocus: false });
-    marker.on('click', () => onPress(pin.id)).addTo(map);
-    button.addEventListener('focus', () => {
+    const entry = { button };
+    button.append(element('kw-pin-body'));
+    // A drag that began on a pin ends in a click. A key's click has no `detail`.
+    button.onclick = ({ detail }) =>
+      (detail === 0 || !map.dragging.moved()) && onPress(entry.pin.id);
+    button.onfocus = () => {
       if (!button.matches(':focus-visible')) return;
       const { top, bottom } = getCovered();
-      map.panInside(marker.getLatLng(), {
-        paddingTopLeft: [PIN.touch, top + PIN.touch],
+      map.panInside(entry.pin, {
+        paddingTopLeft: [PIN.touch, top],
         paddingBottomRight: [PIN.touch, bottom],
       });
-    });
-    const entry = { marker, button };
-    shown.set(pin.id, entry);
+    };
+    pane.append(button);
     return entry;
   }
 
   function update(entry, pin) {
-    const { marker, button } = entry;
-    if (!marker.getLatLng().equals(pin)) marker.setLatLng(pin);
-    button.setAttribute('aria-label', pin.label);
-    const look = lookOf(pin);
-    if (entry.look === look) return;
-    entry.look = look;
-    button.className = `kw-pin kw-${pin.shape}`;
-    button.dataset.tone = pin.tone;
-    button.replaceChildren(bodyOf(pin));
-    marker.setZIndexOffset(pinLevel(pin) * 1000);
+    const { button, pin: last } = entry;
+    entry.pin = pin;
+    if (last?.lat !== pin.lat || last.lng !== pin.lng) place(entry, map.latLngToLayerPoint(pin));
+    if (last?.label !== pin.label) button.setAttribute('aria-label', pin.label);
+    if (!last || lookOf(last) !== lookOf(pin)) dress(button, pin);
   }
 
   return function showPins(pins) {
     const wanted = new Set(pins.map((pin) => pin.id));
-    for (const [id, { marker }] of shown) {
+    for (const [id, { button }] of shown) {
       if (wanted.has(id)) continue;
-      marker.remove();
+      button.remove();
       shown.delete(id);
     }
-    for (const pin of pins) update(shown.get(pin.id) ?? add(pin), pin);
+    for (const pin of pins) {
+      if (!shown.has(pin.id)) shown.set(pin.id, create());
+      update(shown.get(pin.id), pin);
+    }
   };
 }
