@@ -7,6 +7,7 @@ import { findLedgerFaults } from '../../earnings/reconcile.js';
 import { assertRefused } from '../support/client.js';
 import { IBANS, accountIn, earningHost, payoutDesk } from '../support/earnings.js';
 import { startTestServer } from '../support/server.js';
+import { setPayments } from '../support/sessions.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -153,6 +154,22 @@ describe('leaving', () => {
     assertRefused(await writeOff(300), 409, 'debt_changed');
     assert.equal((await writeOff(400)).status, 204);
     assert.deepEqual(await blockersOf(host), []);
+  });
+
+  test('what a driver has yet to pay is shown apart, and can be given up', async () => {
+    const host = await hostAt('2032-05-05T10:00:00Z', { minChargeMinor: 2000 });
+    const { driver, id, start } = await host.startStay({ durationMinutes: 60 });
+    await setPayments(server, 'refuse');
+    await driver.ok.post(`/sessions/${id}/stop`, { endedAt: start });
+    const [figures] = (await host.ok.get('/earnings/overview')).currencies;
+    assert.deepEqual([figures.accruedMinor, figures.uncollectedMinor], [0, 1600]);
+    assert.deepEqual(await blockersOf(host), [
+      { code: 'earnings_owed', currency: 'EUR', amountMinor: 1600, forfeitable: true },
+    ]);
+
+    await setPayments(server, 'authorise');
+    await driver.ok.post('/balance/pay', {});
+    assert.deepEqual(await host.balance(), [1600, 0, 0]);
   });
 
   test('a last balance under the minimum is given up, and payouts keep only their totals', async () => {
