@@ -9,6 +9,9 @@ const AREA_SIDE = 10;
 // Areas overlap by a hair, so that rounding cannot lose an offer on an edge.
 const AREA_OVERLAP_DEGREES = 1e-6;
 
+/** Counts are kept for squares of 2, 4, 8 … cells a side. At this level a few hold all Europe. */
+export const TOP_LEVEL = 11;
+
 const clamp = (value, limit) => Math.max(-limit, Math.min(limit, value));
 export const rowAt = (lat) => Math.floor((clamp(lat, 90) + 90) * ROWS_PER_DEGREE);
 export const columnAt = (lng) => Math.floor((clamp(lng, 180) + 180) * COLUMNS_PER_DEGREE);
@@ -52,7 +55,9 @@ function squaresAround(centre, radiusM, side) {
 }
 
 export const cellsAround = (centre, radiusM) => squaresAround(centre, radiusM, 1);
-export const areasAround = (centre, radiusM) => squaresAround(centre, radiusM, AREA_SIDE);
 
-/** Counts are kept for squares of 2, 4, 8 … cells a side. At this level a few hold all Europe. */
-export const TOP_LEVEL = 11;
+/** None far from the covered countries, which lie between the Canaries, Greenland and Türkiye. */
+export function areasAround(centre, radiusM) {
+  const isNear = centre.lat > 26 && centre.lat < 82 && centre.lng > -75 && centre.lng < 46;
+  return isNear ? squaresAround(centre, radiusM, AREA_SIDE) : [];
+}
