@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@kerbwise/rules/time';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { serverNow } from '../../utils/clock';
@@ -36,7 +36,12 @@ function ArrivalDialog({ start, timezone, onChoose, onClose }) {
 }
 
 /** `start` is ISO text, or undefined for now. It is chosen on the clocks of the place. */
-export function ArrivalChip({ start, timezone = phoneTimezone(), onChange, floating }) {
+export const ArrivalChip = memo(function ArrivalChip({
+  start,
+  timezone = phoneTimezone(),
+  onChange,
+  floating,
+}) {
   const { t } = useTranslation('map');
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -65,4 +70,4 @@ export function ArrivalChip({ start, timezone = phoneTimezone(), onChange, float
       )}
     </>
   );
-}
+});

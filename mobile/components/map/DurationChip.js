@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { readDuration } from '../../utils/map/duration';
@@ -58,7 +58,7 @@ function DurationDialog({ minutes, onChoose, onClose }) {
   );
 }
 
-export function DurationChip({ minutes, onChange, floating }) {
+export const DurationChip = memo(function DurationChip({ minutes, onChange, floating }) {
   const { t } = useTranslation('map');
   const label = useFormat().duration(minutes);
   const [open, setOpen] = useState(false);
@@ -80,4 +80,4 @@ export function DurationChip({ minutes, onChange, floating }) {
       )}
     </>
   );
-}
+});

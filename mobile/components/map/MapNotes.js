@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space } from '../../utils/theme';
@@ -15,7 +16,13 @@ function MapNote({ icon, message }) {
 }
 
 /** What the map is not showing, and why. `positionTrouble` is `denied`, `lost` or unset. */
-export function MapNotes({ positionTrouble, onLocate, unavailableProviders, truncated, staleAge }) {
+export const MapNotes = memo(function MapNotes({
+  positionTrouble,
+  onLocate,
+  unavailableProviders,
+  truncated,
+  staleAge,
+}) {
   const { t } = useTranslation('map');
   return (
     <View style={styles.notes}>
@@ -37,7 +44,7 @@ export function MapNotes({ positionTrouble, onLocate, unavailableProviders, trun
       {truncated && <MapNote icon="magnify-plus-outline" message={t('notes.truncated')} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notes: { gap: space.s, marginHorizontal: space.m, pointerEvents: 'box-none' },

@@ -9,7 +9,7 @@ import { placesOf } from '../../utils/map/places';
 import { useLatest } from './useLatest';
 
 const KNOWN_KEY = ['known-places'];
-const NO_PLACES = [];
+const NONE = [];
 
 /** How prices are kept fresh on a screen that is in front, and left alone on one that is not. */
 export function useFreshness() {
@@ -30,7 +30,7 @@ export function useKnownPlaces() {
     structuralSharing: false,
     ...keptOffline,
   });
-  return data ?? NO_PLACES;
+  return data ?? NONE;
 }
 
 /**
@@ -62,7 +62,7 @@ export function usePlaces(area, { minutes, start }) {
   return {
     places,
     truncated: Boolean(query.data?.truncated),
-    unavailableProviders: (area && !query.error && latest?.unavailableProviders) || [],
+    unavailableProviders: (area && !query.error && latest?.unavailableProviders) || NONE,
     loading: Boolean(area) && query.isPending,
     error: query.error,
     retry: query.refetch,

@@ -53,9 +53,9 @@ function byImportance(matches) {
 export function usePricePins(matches, zoom, grey) {
   const { t } = useTranslation('map');
   const words = usePriceWords();
+  const tags = useMemo(() => t('tags', { returnObjects: true }), [t]);
   return useMemo(() => {
-    const tags = Object.fromEntries(MARKS.map(({ name }) => [name, t(`tags.${name}`)]));
-    const offline = grey ? [t('tags.offline')] : [];
+    const offline = grey ? [tags.offline] : [];
     const labelOf = (match) =>
       [
         match.location.name,
@@ -65,5 +65,5 @@ export function usePricePins(matches, zoom, grey) {
       ].join(', ');
     const wanted = byImportance(matches).map((match) => pinOf(match, words, grey));
     return spreadPins(wanted, zoom).map(({ match, ...pin }) => ({ ...pin, label: labelOf(match) }));
-  }, [matches, zoom, grey, words, t]);
+  }, [matches, zoom, grey, words, tags]);
 }

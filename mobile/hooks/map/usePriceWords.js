@@ -7,14 +7,18 @@ export function usePriceWords() {
   const { t } = useTranslation('map');
   const format = useFormat();
   return useMemo(() => {
-    const free = t('price.free');
+    const [free, unknown] = [t('price.free'), t('price.unknown')];
+    // Hundreds of pins share a few dozen amounts, and formatting one is slow.
+    const written = {};
     const amount = ({ totalMinor, currency }) =>
-      totalMinor === 0 ? free : format.money(totalMinor, currency);
+      totalMinor === 0
+        ? free
+        : ((written[currency] ??= {})[totalMinor] ??= format.money(totalMinor, currency));
     const isCeiling = (offer) => !offer.exact && offer.totalMinor > 0;
 
     /** An offer's total or why it has none. Without an offer the price is unknown. */
     function total(offer) {
-      if (!offer) return t('price.unknown');
+      if (!offer) return unknown;
       if (offer.totalMinor === null) return t(`price.${offer.refusal}`);
       return isCeiling(offer) ? t('price.upTo', { amount: amount(offer) }) : amount(offer);
     }

@@ -28,6 +28,7 @@
   background: none;
   font: inherit;
   cursor: pointer;
+  contain: layout style;
   translate: -50% -50%;
 }
 .kw-pin-body {
