@@ -9,7 +9,7 @@ import { createFeeds } from './feeds.js';
 import { mapRoutes } from './mapRoutes.js';
 import { operatorRoutes } from './operatorRoutes.js';
 import { createSale } from './sale.js';
-import { createUpkeep } from './upkeep.js';
+import { createUpkeep, dropCellsOfHost } from './upkeep.js';
 
 export function createOffers(platform) {
   const changes = watchChanges(platform);
@@ -25,6 +25,7 @@ export function createOffers(platform) {
     refreshAreas: feeds.refresh,
     expectDemoPlaces: counts.expectDemoPlaces,
     storeStaleCells: upkeep.run,
+    eraseUser: dropCellsOfHost,
     routes: [
       ...comparisonRoutes({ ...platform, comparison }),
       ...mapRoutes({ ...platform, feeds, counts }),

@@ -9,6 +9,7 @@ const PLACES_PER_BATCH = 1000;
 const MIN_CELLS_PER_BATCH = 10;
 const MAX_CELLS_PER_BATCH = 400;
 const BUSY_PAUSE_MS = 100;
+const LOCK = 'cell upkeep';
 
 const TAKE_STALE = `
   WITH taken AS (
@@ -84,6 +85,19 @@ async function storeCells(tx, cells) {
   return filled.reduce((sum, [, places]) => sum + places.length, 0);
 }
 
+/** Drops the stored cells that may hold a host's address, so that none outlasts their account. */
+export async function dropCellsOfHost(tx, hostId) {
+  const { cells } = await tx.one(
+    `SELECT array_agg(cell_of(locations.lat, locations.lng)) AS cells
+     FROM spaces JOIN locations ON locations.id = location_id WHERE host_id = $1`,
+    [hostId],
+  );
+  if (!cells) return;
+  await tx.lock(LOCK);
+  await tx.run('DELETE FROM stored_cells WHERE cell = ANY($1::int[])', [cells]);
+  await tx.run('SELECT note_cells($1)', [cells]);
+}
+
 export function createUpkeep({ db, log, changes }) {
   let batchSize = MIN_CELLS_PER_BATCH;
   let wanted = false;
@@ -94,9 +108,8 @@ export function createUpkeep({ db, log, changes }) {
 
   /** Gives `more`, `done`, or `busy` while another server is at it. */
   async function storeBatch(tx) {
-    const { locked } = await tx.one(
-      `SELECT pg_try_advisory_xact_lock(hashtextextended('cell upkeep', 0)) AS locked`,
-    );
+    const tryLock = 'SELECT pg_try_advisory_xact_lock(hashtextextended($1, 0)) AS locked';
+    const { locked } = await tx.one(tryLock, [LOCK]);
     if (!locked) return 'busy';
     await keepToIndexes(tx);
     const cells = (await tx.many(TAKE_STALE, [batchSize])).map((row) => row.cell);

@@ -147,6 +147,20 @@ test("an operator's Green marks outlive refreshes, and reach the quote", async (
   assertRefused(hosts, 422, 'not_a_partner');
 });
 
+test("erasing a host drops their space's stored cell, and its neighbours still show", async () => {
+  const spot = { lat: 52.4, lng: 16.9 };
+  const { host } = await liveSpace(server, { ...spot, address: 'Ulica Prywatna 1' });
+  await addLocation(db, 'Neighbour', spot);
+  await server.features.offers.storeStaleCells();
+  const copies = (tx) => tx.run(`SELECT FROM stored_cells WHERE content LIKE '%Prywatna%'`);
+  assert.equal(await copies(db), 1);
+  await db.transaction(async (tx) => {
+    await server.features.offers.eraseUser(tx, host.user.id);
+    assert.equal(await copies(tx), 0);
+  });
+  assert.ok((await namesAround(spot)).includes('Neighbour'));
+});
+
 test('a transaction that commits late is not missed', { skip: withoutPostgres }, async () => {
   const [early, late] = [
     { lat: 54.35, lng: 18.65 },

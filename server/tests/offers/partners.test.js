@@ -7,6 +7,7 @@ import { serveOnLoopback } from '../../sandbox/loopback.js';
 import { assertRefused } from '../support/client.js';
 import { addPartner, feedOffer, offersAround } from '../support/offers.js';
 import { startTestServer } from '../support/server.js';
+import { newDriver, park } from '../support/sessions.js';
 
 // A partner from the settings, whose answers the tests dictate and whose calls they count.
 const outside = { calls: [], answer: null };
@@ -96,6 +97,17 @@ test('a sale asks the partner whatever the age, and the map learns the answer', 
   await assert.rejects(offers.forSale(randomUUID()), { status: 404 });
 });
 
+test('terms that have not changed are confirmed at the first try, however old the offer', async () => {
+  const bands = [{ days: [2], from: '08:00', to: '18:00', ratePerHourMinor: 300 }];
+  const fee = { maxMinor: 500, basisPoints: 1000, fixedMinor: null };
+  const { offer } = await sell('unchanged', { bands, fee, openingHours: 'Mo-Su 06:00-24:00' });
+  for (const minute of [0, 20, 200]) {
+    await atMinute(minute);
+    const session = await park(await newDriver(server), { offerId: offer.id, durationMinutes: 60 });
+    assert.equal(session.amountMinor, 330);
+  }
+});
+
 test('slow and garbled partners are left out and named, and return when they answer', async () => {
   await sell('sound', { ratePerHourMinor: 100 });
   const [slow, garbled] = [await sell('slow'), await sell('garbled')];
@@ -166,7 +178,9 @@ test("a stand-in's sessions are idempotent, and a stop blocks a late start", asy
   assert.deepEqual([started.accepted, await begin(sessionId)], [true, started]);
   assert.deepEqual(await partners.extend('desk', { sessionId, end }), { accepted: true });
   for (const endedAt of [end, start, end]) await partners.stop('desk', { sessionId, endedAt });
-  const books = await server.db.many('SELECT * FROM sandbox_partner_sessions');
+  const books = await server.db.many(
+    `SELECT * FROM sandbox_partner_sessions WHERE partner_id = 'desk'`,
+  );
   assert.deepEqual(books[0].endedAt, start);
   assert.doesNotMatch(JSON.stringify(books), /AB-123/);
 
