@@ -4,7 +4,7 @@ import { colors, radii, shadows, sizes, space } from '../../utils/theme';
 
 const CONTROLS_HEIGHT = sizes.field + sizes.touch + 3 * space.s;
 const SUMMARY_HEIGHT = 72;
-const LIST_SHARE = 0.58;
+const LIST_SHARE = 0.62;
 
 /**
  * `controls` float over the top of the map, and the `summary` over its foot, growing into a sheet

@@ -29,7 +29,7 @@ export function PriceMap({ asked, top, bottom, onStaleAge }) {
   const navigation = useNavigation();
   const { position } = usePosition();
   const { focus, destination, moveTo, stayPut, followPosition } = useMapFocus(asked);
-  const { locate, trouble } = useLocate(asked, followPosition);
+  const { locate, trouble, dismiss } = useLocate(asked, followPosition);
   const [view, setView] = useState(null);
   const [minutes, setMinutes] = useState(DEFAULT_MINUTES);
   const [start, setStart] = useState();
@@ -60,6 +60,11 @@ export function PriceMap({ asked, top, bottom, onStaleAge }) {
       });
     }
   });
+
+  function takeOver() {
+    stayPut();
+    dismiss();
+  }
 
   const search = useStableHandler(() =>
     navigation.navigate('Search', {
@@ -116,7 +121,7 @@ export function PriceMap({ asked, top, bottom, onStaleAge }) {
             label={t('title')}
             focus={focus}
             onViewChange={(next) => startTransition(() => setView(next))}
-            onTouch={stayPut}
+            onTouch={takeOver}
             pins={far ? clusters.pins : pricePins}
             onPinPress={open}
             position={position}
