@@ -4,7 +4,7 @@ import { Co2Note } from '../../components/climate/Co2Note';
 import { Note, Stack } from '../../components/kit';
 import { ArrivalChip } from '../../components/map/ArrivalChip';
 import { DurationChip } from '../../components/map/DurationChip';
-import { CheaperHint } from '../../components/parking/CheaperHint';
+import { AlternativeHints } from '../../components/parking/AlternativeHints';
 import { OfferList } from '../../components/parking/OfferList';
 import { PlaceFacts } from '../../components/parking/PlaceFacts';
 import { PlaceHeading } from '../../components/parking/PlaceHeading';
@@ -31,7 +31,7 @@ export function PlaceComparison({
   const { location, unavailableProviders = [] } = place;
   const kg = useStayKg(stay.minutes);
   const here = useMemo(() => stayAt(location, stay), [location, stay]);
-  const { cheaper, green } = useAlternatives(
+  const alternatives = useAlternatives(
     place,
     stale ? undefined : offers.find(({ price }) => price),
     stay,
@@ -68,8 +68,7 @@ export function PlaceComparison({
         grey={stale}
         onChoose={onChoose}
       />
-      {cheaper && <CheaperHint alternative={cheaper} onPress={() => follow(cheaper)} />}
-      {green && null}
+      <AlternativeHints {...alternatives} hereId={location.id} onFollow={follow} />
       {kg !== undefined && offers.some(({ isGreen, price }) => isGreen && price) && (
         <Co2Note estimate kg={kg} />
       )}

@@ -30,7 +30,7 @@ export function cheaperNearby(pins, offer) {
 
 /** The nearest Green offer, here or elsewhere, unless the cheapest is Green itself. */
 export function nearestGreen(pins, offer) {
-  if (offer.isGreen) return undefined;
+  if (offer.isGreen || !offer.exact) return undefined;
   return comparable(pins, offer)
     .filter((other) => other.offer.isGreen)
     .sort((a, b) => nearer(a, b) || cheaper(a, b))[0];
