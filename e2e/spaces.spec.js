@@ -189,6 +189,24 @@ test('a host sees a new booking, finds its plate, and must cancel it to delete',
   await expect(heading(page, 'Earn from your parking space')).toBeVisible();
 });
 
+test("a driver's report reaches the console as text", async ({ page, server, openAs }) => {
+  const { offerId, operator } = await liveSpace(server, { lat: 52.47 });
+  const driver = await newDriver(server, { plate: 'B-REP1' });
+  const session = await park(driver, { offerId, durationMinutes: 60 });
+  await openAs(driver, `/report/${session.id}`);
+  await expect(button(page, 'The space was taken')).toBeVisible();
+  await checkScreen(page, 'report');
+  await field(page, 'What happened?').fill(MARKUP);
+  await button(page, 'Send report').click();
+  await expect(heading(page, 'We have your report')).toBeVisible();
+
+  const desk = await openConsole(page, operator, '/reports');
+  await expect(desk.getByRole('row', { name: 'B-REP1' })).toContainText(MARKUP);
+  await checkScreen(desk, 'console-reports');
+  await button(desk, 'Mark as resolved').click();
+  await expect(desk.getByText('No problem is waiting.')).toBeVisible();
+});
+
 test.describe('in German', () => {
   test.use({ locale: 'de-DE', viewport: SMALL_PHONE });
 
