@@ -17,6 +17,10 @@ export class ApiError extends Error {
   }
 }
 
+/** Whether the server may have done what was asked, although the call failed. */
+export const outcomeUnknown = (error) =>
+  !error.status || (error.status >= 500 && !error.body.session);
+
 /** Calls resolve with the answer's body and reject with an `ApiError`. */
 export const api = axios.create({ baseURL: `${SERVER_URL}/api`, timeout: TIMEOUT_MS });
 

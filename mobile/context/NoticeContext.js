@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 
 const TOAST_MS = 4000;
+const ACTION_TOAST_MS = 12_000;
 const NoticeActions = createContext(null);
 const ShownNotices = createContext(null);
 
@@ -10,7 +11,7 @@ export function NoticeProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), TOAST_MS);
+    const timer = setTimeout(() => setToast(null), toast.onAction ? ACTION_TOAST_MS : TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -27,13 +28,16 @@ export function NoticeProvider({ children }) {
         setQuestions((waiting) => [...waiting, question]);
       });
     return {
-      toast: (message) => setToast({ message }),
+      toast: (message, action) => setToast({ message, ...action }),
       confirm,
       inform: (content) => confirm({ ...content, informing: true }),
     };
   }, []);
 
-  const shown = useMemo(() => ({ toast, question: questions[0] }), [toast, questions]);
+  const shown = useMemo(
+    () => ({ toast, hideToast: () => setToast(null), question: questions[0] }),
+    [toast, questions],
+  );
   return (
     <NoticeActions value={actions}>
       <ShownNotices value={shown}>{children}</ShownNotices>
@@ -42,7 +46,7 @@ export function NoticeProvider({ children }) {
 }
 
 /**
- * `toast(message)`, `await inform({title, message})`, and
+ * `toast(message, {actionLabel, onAction})`, `await inform({title, message})`, and
  * `await confirm({title, message, confirmLabel, cancelLabel, destructive})`, which gives a boolean.
  */
 export const useNotices = () => useContext(NoticeActions);

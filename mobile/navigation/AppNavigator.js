@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useAccount } from '../context/AccountContext';
 import { PositionProvider } from '../context/PositionContext';
+import { useSessionUpkeep } from '../hooks/sessions/useSessionUpkeep';
 import { InTabContext } from '../hooks/useFrameInsets';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { colors } from '../utils/theme';
@@ -26,6 +27,7 @@ const DOCUMENT_TITLE = { formatter: () => PRODUCT_NAME };
 const SCREEN_OPTIONS = { headerShown: false };
 
 function Tabs() {
+  useSessionUpkeep();
   return (
     <InTabContext value>
       <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>

@@ -30,13 +30,17 @@ function QuestionDialog({ question }) {
 
 /** Draws the toast and the question of the notices context over every screen. */
 export function NoticeLayer() {
-  const { toast, question } = useShownNotices();
+  const { toast, hideToast, question } = useShownNotices();
   const { top } = useFrameInsets();
+  function act() {
+    hideToast();
+    toast.onAction();
+  }
   return (
     <>
       {toast && (
-        <View style={[styles.toast, { top: top + space.s }]}>
-          <Banner message={toast.message} />
+        <View style={[styles.toast, { top: top + space.s }, !toast.onAction && styles.passive]}>
+          <Banner {...toast} onAction={toast.onAction && act} />
         </View>
       )}
       {question && <QuestionDialog question={question} />}
@@ -45,5 +49,6 @@ export function NoticeLayer() {
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: space.m, right: space.m, pointerEvents: 'none' },
+  toast: { position: 'absolute', left: space.m, right: space.m },
+  passive: { pointerEvents: 'none' },
 });

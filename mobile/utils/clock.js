@@ -30,3 +30,6 @@ export function onClockJump(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
+
+/** What the phone's clock will show at a time of the server's. */
+export const onPhoneClock = (serverMs) => new Date(serverMs - offsetMs);

@@ -96,8 +96,12 @@ function createFormat(language) {
       inStyle('weekday')(A_MONDAY + (weekday - 1) * DAY_MINUTES * 60_000, 'UTC'),
     time: (when, timezone) => named(clock(when, timezone), when, timezone),
     dateTime: (when, timezone) => named(dayAndClock(when, timezone), when, timezone),
+    fullDateTime: (when, timezone) =>
+      named(`${date(when, timezone)}, ${clock(when, timezone)}`, when, timezone),
     /** The time, with its day unless that is today. */
     moment: (when, timezone) => named(clockUnless(serverNow(), when, timezone), when, timezone),
+    /** The same where the zone is named nearby. */
+    bareMoment: (when, timezone) => clockUnless(serverNow(), when, timezone),
     range: (from, to, timezone) =>
       named(`${dayAndClock(from, timezone)} – ${clockUnless(from, to, timezone)}`, from, timezone),
     distance: (metres) =>

@@ -5,10 +5,9 @@ import resources from '../locales';
 
 const USUAL_LOCALES = { en: 'en-GB', de: 'de-DE', fr: 'fr-FR', es: 'es-ES', sv: 'sv-SE' };
 const phoneLocale = Intl.DateTimeFormat().resolvedOptions().locale;
-const [phoneLanguage, phoneRegion] = [
-  phoneLocale.slice(0, 2),
-  /-([A-Z]{2})\b/.exec(phoneLocale)?.[1],
-];
+const phoneLanguage = phoneLocale.slice(0, 2);
+
+export const phoneRegion = /-([A-Z]{2})\b/.exec(phoneLocale)?.[1];
 
 export const NAMESPACES = Object.keys(resources.en);
 

@@ -41,6 +41,17 @@ export const tones = {
   red: { ink: colors.red, ground: colors.redWash },
 };
 
+export const mapColors = {
+  ground: '#f1eff4',
+  grid: '#e8e5ee',
+  edge: '#d9d4e3',
+  sea: '#d5e0ee',
+  position: '#1976d2',
+};
+
+/** For the lines of a chart, in order. */
+export const seriesColors = [colors.brand, colors.amber, '#1976d2', colors.offline, colors.red];
+
 export const fonts = { wordmark: 'AdventPro-SemiBold' };
 
 const aligned = { fontVariant: ['tabular-nums'] };
