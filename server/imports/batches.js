@@ -48,11 +48,10 @@ function prepareCarPark(row, source, report) {
     hasEvCharging: row.hasEvCharging,
     source: source.kind,
     date,
-    details: {
-      ...row.details,
+    details: Object.assign(row.details, {
       priceText,
       credits: [{ text: source.credit, url: source.url, date }],
-    },
+    }),
     offer,
   };
 }
@@ -76,7 +75,7 @@ function whyNotAnOffer(row, first) {
 /** Yields `{carParks, places}`. `skippedRefs` gets the refs of rows that could not be read. */
 export async function* batchesOf(rows, source, report, skippedRefs) {
   const firstByRef = new Map();
-let named = 0;
+  let named = 0;
   let batch = { carParks: [], places: [] };
 
   function addCarPark(row) {
@@ -98,9 +97,9 @@ let named = 0;
   }
 
   let count = 0;
-for await (const row of rows) {
-// Lets the batch that is being written hear its answers and send its next statement.
-if (++count % ROWS_PER_TURN === 0) await setImmediate();
+  for await (const row of rows) {
+    // Lets the batch that is being written hear its answers and send its next statement.
+    if (++count % ROWS_PER_TURN === 0) await setImmediate();
     if (row.place) batch.places.push(row.place);
     else if (row.note) tally(report.notes, row.note, row.at);
     else if (row.fault) {

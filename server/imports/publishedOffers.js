@@ -11,14 +11,11 @@ const UPSERT = `
   SELECT "locationId", "providerId", ref, "zoneCode", currency, tariff, coalesce(date, $2)
   FROM json_to_recordset($1) AS given ("locationId" uuid, "providerId" text, ref text,
     "zoneCode" text, currency text, tariff jsonb, date timestamptz)
-  WHERE NOT EXISTS (
-    SELECT FROM offers
-    WHERE provider_id = "providerId" AND offers.ref = given.ref
-      AND (location_id, zone_code, offers.currency, offers.tariff, fetched_at) IS NOT DISTINCT FROM
-        ("locationId", "zoneCode", given.currency, given.tariff, coalesce(date, fetched_at))
-    OFFSET 0)
   ON CONFLICT (provider_id, ref) DO UPDATE SET (location_id, zone_code, currency, tariff, fetched_at)
-    = (excluded.location_id, excluded.zone_code, excluded.currency, excluded.tariff, excluded.fetched_at)`;
+    = (excluded.location_id, excluded.zone_code, excluded.currency, excluded.tariff, excluded.fetched_at)
+  WHERE (offers.location_id, offers.zone_code, offers.currency, offers.tariff)
+      IS DISTINCT FROM (excluded.location_id, excluded.zone_code, excluded.currency, excluded.tariff)
+    OR excluded.fetched_at NOT IN ($2, offers.fetched_at)`;
 
 /** An offer's ref is its number among the car park's offers, then the car park's ref. */
 const offerRef = (number, carParkRef) => `${number} ${carParkRef}`;
@@ -60,11 +57,18 @@ export function createOfferWriter(tx, source, now) {
       for (const { locationId, ref, date, zoneCode, offer, number } of carParks) {
         const provider = providerOf(source, offer.provider);
         if (!providers.has(provider.id)) await addProvider(provider);
-        const row = { providerId: provider.id, ref: offerRef(number, ref), locationId, zoneCode };
-        unconfirmed.delete(keyOf(row));
-        // Noon is the same day in every zone that is covered.
-        const { currency, tariff } = offer;
-        rows.push({ ...row, currency, tariff, date: date && `${date}T12:00Z` });
+        const row = {
+          providerId: provider.id,
+          ref: offerRef(number, ref),
+          locationId,
+          zoneCode,
+          currency: offer.currency,
+          tariff: offer.tariff,
+          // Noon is the same day in every zone that is covered.
+          date: date && `${date}T12:00Z`,
+        };
+        if (unconfirmed.size > 0) unconfirmed.delete(keyOf(row));
+        rows.push(row);
       }
       return rows.length > 0 ? tx.run(UPSERT, [JSON.stringify(rows), now]) : 0;
     },

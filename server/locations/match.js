@@ -24,9 +24,17 @@ export function filingOf({ lat, facts }) {
   return clues.length > 0 ? { strip: stripAt(lat), clues } : {};
 }
 
+// Asked once for each side of our own source, because an index can test `<` and `>` but not `<>`.
+const nearIn = (side) => `
+  SELECT location_id, lat, lng, facts->>'name' AS name, facts->>'zoneCode' AS zone_code
+  FROM location_records
+  WHERE strip = probe.strip AND lng BETWEEN probe.west AND probe.east
+    AND source_id ${side} $1 AND listed AND clues && probe.clues`;
+
 /** Other sources' records that are near one of ours and share a clue with it. */
 async function candidatesFor(tx, sourceId, records) {
-  const probes = records.flatMap(({ clues, ...record }, index) => {
+  const probes = records.flatMap((record, index) => {
+    const { clues } = record;
     if (!clues) return [];
     const { south, north, west, east } = boundsAround(record, SAME_NAME_M);
     const strips = new Set([stripAt(south), stripAt(north)]);
@@ -36,13 +44,7 @@ async function candidatesFor(tx, sourceId, records) {
   return tx.many(
     `SELECT probe.index, near.*
      FROM json_to_recordset($2) AS probe (index int, strip int, west float8, east float8, clues text[]),
-     LATERAL (
-       SELECT location_id, lat, lng, facts->>'name' AS name, facts->>'zoneCode' AS zone_code
-       FROM location_records
-       WHERE strip = probe.strip AND lng BETWEEN probe.west AND probe.east
-         AND source_id <> $1 AND listed AND clues && probe.clues
-       OFFSET 0
-     ) near`,
+     LATERAL (${nearIn('<')} UNION ALL ${nearIn('>')}) near`,
     [sourceId, JSON.stringify(probes)],
   );
 }

@@ -8,7 +8,8 @@ import { createLocations, mergeLocations } from './merge.js';
 
 const OUR_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-function toRecord({ ref, lat, lng, ...row }) {
+function toRecord(row) {
+  const { ref, lat, lng, place } = row;
   const facts = {
     name: row.name || undefined,
     address: row.address || undefined,
@@ -19,7 +20,7 @@ function toRecord({ ref, lat, lng, ...row }) {
     details: row.details,
   };
   const digest = hash('sha1', JSON.stringify([lat, lng, facts]), 'base64url').slice(0, 16);
-  return { ref, lat, lng, facts, digest,  place: row.place };
+  return { ref, lat, lng, facts, digest, place };
 }
 
 /** Settles the records whose ref is one of our own location ids. */
@@ -70,7 +71,16 @@ async function withoutHeld(tx, ids) {
 }
 
 function saveRecords(tx, sourceId, records) {
-  const rows = records.map(({ place, settled, ...row }) => row);
+  const rows = records.map(({ ref, locationId, lat, lng, strip, clues, facts, digest }) => ({
+    ref,
+    locationId,
+    lat,
+    lng,
+    strip,
+    clues,
+    facts,
+    digest,
+  }));
   return tx.run(
     `INSERT INTO location_records (source_id, ref, location_id, lat, lng, strip, clues, facts, digest)
      SELECT $1, * FROM json_to_recordset($2) AS record (ref text, "locationId" uuid, lat float8,
@@ -107,14 +117,14 @@ export async function resolveLocations(tx, sourceId, rows, { bulk = false, count
   const changed = unsettled();
   if (changed.length > 0) {
     for (const record of changed) Object.assign(record, filingOf(record));
- const unplaced =  () => changed.filter((record) => !record.locationId);
+    const unplaced = () => changed.filter((record) => !record.locationId);
     const unknown = unplaced();
     await matchRecords(tx, sourceId, unknown, sameRefs);
     const touched = [...new Set(changed.flatMap((record) => record.locationId ?? []))];
     const firsts = unplaced();
     // Ids that follow each other fill a few pages of each index, not one page each.
-const stem = randomUUID().slice(0, -6);
-firsts.forEach((record, i) => (record.locationId = stem + i.toString(16).padStart(6, '0')));
+    const stem = randomUUID().slice(0, -6);
+    firsts.forEach((record, i) => (record.locationId = stem + i.toString(16).padStart(6, '0')));
     if (counts) {
       counts.added += firsts.length;
       counts.matched += unknown.length - firsts.length;

@@ -37,7 +37,7 @@ CREATE TABLE location_records (
   PRIMARY KEY (ref, source_id)
 );
 CREATE INDEX ON location_records (location_id);
-CREATE INDEX ON location_records (strip, lng) WHERE strip IS NOT NULL;
+CREATE INDEX ON location_records (strip, lng, source_id) WHERE strip IS NOT NULL;
 
 CREATE TABLE import_sources (
   id text PRIMARY KEY,

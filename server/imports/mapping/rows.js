@@ -79,7 +79,8 @@ export function mapRow(mapping, { at, cell, centre }) {
   return {
     at,
     ref,
-    ...position,
+    lat: position.lat,
+    lng: position.lng,
     name,
     address: row.field('address'),
     town: row.field('town'),
@@ -87,12 +88,12 @@ export function mapRow(mapping, { at, cell, centre }) {
     hasEvCharging: readYes(row.field('evCharging')),
     date: readDay(row.field('date')),
     details: {
-      ...readHours(row.field('openingHours')),
       capacity: readCount(row.field('capacity')),
       maxHeightCm: readHeightCm(row.field('maxHeight')),
       customersOnly: row.meets(mapping.customersOnly) || undefined,
       paid: paid || undefined,
       priceText: row.field('priceText'),
+      ...readHours(row.field('openingHours')),
     },
     readPrice(currency) {
       const price = readMappedPrice(mapping, row, cells, currency);

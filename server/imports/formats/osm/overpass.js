@@ -38,10 +38,17 @@ export async function* readOverpass(file, source) {
     if (!element) continue;
     yield [
       {
-        ...element,
+        type: element.type,
+        id: Number(element.id),
+        lat: parseFloat(element.lat),
+        lon: parseFloat(element.lon),
         tags: element.tags && textTags(element.tags),
-        refs: listOf(element.nodes),
-        members: listOf(element.members)?.map((one) => ({ ...one, points: ownPoints(one) })),
+        refs: listOf(element.nodes)?.map(Number),
+        members: listOf(element.members)?.map((one) => ({
+          type: one.type,
+          ref: Number(one.ref),
+          points: ownPoints(one),
+        })),
         points: ownPoints(element),
       },
     ];
