@@ -1,6 +1,13 @@
 import { api } from './client';
 
-export const getPayments = () => api.get('/sandbox/payments');
+/** The stand-in gateway's books, and its `mode`. */
+export async function getPayments() {
+  const [books, { mode }] = await Promise.all([
+    api.get('/sandbox/payments'),
+    api.get('/sandbox/gateway'),
+  ]);
+  return { ...books, mode };
+}
 
 export const setPaymentMode = (mode) => api.put('/sandbox/payments', { mode });
 

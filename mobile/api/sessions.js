@@ -16,8 +16,6 @@ export const findSessionByKey = (key) =>
     .get(`/sessions/by-key/${key}`)
     .catch((error) => (error.status === 404 ? null : Promise.reject(error)));
 
-export const getLocation = (id) => api.get(`/locations/${id}`);
-
 export const getQuote = (stay, signal) => api.post('/quotes', stay, { signal });
 
 export const startSession = (order, key) =>

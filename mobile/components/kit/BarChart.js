@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../utils/theme';
 import { Text } from './Text';
 
-const MAX_LABELS = 6;
+const MAX_LABELS = 4;
 
 /**
  * Upright `bars`, which are `{label, value, valueLabel, color}`. `label` names the chart, and a
@@ -21,7 +21,7 @@ export function BarChart({ label, bars, height = 110, color = 'brand' }) {
       maxFontSizeMultiplier={1.2}
       style={styles.caption}
     >
-      {text || ' '}
+      {text || '\u00a0'}
     </Text>
   );
 

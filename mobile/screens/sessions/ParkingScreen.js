@@ -21,7 +21,7 @@ import { useOpenSessions, useRecentSessions } from '../../hooks/sessions/useSess
 import { useQueuedStops, useStopActions } from '../../hooks/sessions/useStops';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { serverNow } from '../../utils/clock';
-import { inOrderOfNeed } from '../../utils/sessions/phase';
+import { inOrderOfNeed, isBooking } from '../../utils/sessions/phase';
 import { OpenSessionCard } from './OpenSessionCard';
 import { UnpaidBalance } from './UnpaidBalance';
 
@@ -31,7 +31,7 @@ const RECENT_SHOWN = 3;
 function isBadNews(session, askedId) {
   const lost =
     session.cancelledBy === 'host' ||
-    (session.state === 'failed' && (session.id === askedId || session.booked));
+    (session.state === 'failed' && (session.id === askedId || isBooking(session)));
   return lost && session.state !== 'ended' && Date.parse(session.start) > serverNow() - DAY_MS;
 }
 

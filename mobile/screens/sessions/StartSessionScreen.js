@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState, Page } from '../../components/kit';
-import { useOfferPlace } from '../../hooks/sessions/useQuote';
+import { usePlace } from '../../hooks/parking/usePlace';
 import { useVehicles } from '../../hooks/vehicles/useVehicles';
 import { StartForm } from './StartForm';
 
@@ -9,8 +9,9 @@ const DEFAULT_MINUTES = 120;
 
 export function StartSessionScreen({ navigation, route }) {
   const { t } = useTranslation('sessions');
-  const { locationId, offerId, durationMinutes, start } = route.params;
-  const place = useOfferPlace(locationId);
+  const { locationId, offerId, start } = route.params;
+  const minutes = route.params.durationMinutes || DEFAULT_MINUTES;
+  const place = usePlace(locationId, { minutes, start });
   const vehicles = useVehicles();
   const offer = place.data?.offers.find(({ id }) => id === offerId);
 
@@ -20,17 +21,12 @@ export function StartSessionScreen({ navigation, route }) {
 
   if (shown && vehicles.data) {
     return (
-      <StartForm
-        {...shown}
-        vehicles={vehicles.data}
-        durationMinutes={durationMinutes || DEFAULT_MINUTES}
-        start={start}
-      />
+      <StartForm {...shown} vehicles={vehicles.data} durationMinutes={minutes} start={start} />
     );
   }
 
   const failed = [place, vehicles].find((query) => query.error && !query.data);
-  const gone = place.data && !shown && !place.isFetching;
+  const gone = place.data && !shown;
   return (
     <Page title={t('start.title')}>
       {failed && (

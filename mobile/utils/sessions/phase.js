@@ -1,3 +1,7 @@
+/** Whether a session was made ahead of its start. */
+export const isBooking = ({ spaceId, start, createdAt }) =>
+  Boolean(spaceId) && Date.parse(start) > Date.parse(createdAt);
+
 /**
  * What the driver is told about an open session. It follows the clock and the phone's own Stops
  * too, so that it stays right while the server cannot be asked.
@@ -12,7 +16,7 @@ export function phaseOf(session, nowMs, stop) {
   if (stop) return 'stopped';
   const startMs = Date.parse(session.start);
   if (session.state === 'pending') {
-    if (!session.booked) return 'confirming';
+    if (!isBooking(session) || session.confirmed === false) return 'confirming';
     if (nowMs < startMs) return 'booked';
   }
   return nowMs < Date.parse(session.leaveBy) ? 'running' : 'over';
