@@ -1,1 +1,4 @@
-export const createClimate = () => ({ async recordSession() {} });
+import { recordSession } from './ledger.js';
+import { climateRoutes } from './routes.js';
+
+export const createClimate = (platform) => ({ routes: climateRoutes(platform), recordSession });
