@@ -35,6 +35,8 @@ CREATE INDEX ON offers (area, provider_id) WHERE area IS NOT NULL;
 CREATE FUNCTION zone_key(code text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN upper(translate(code, ' -./', ''));
 CREATE INDEX ON offers (zone_key(zone_code)) WHERE zone_code IS NOT NULL;
+-- The planner does not learn from a partial index how few offers share a code.
+CREATE STATISTICS offers_zone_keys ON (zone_key(zone_code)) FROM offers;
 
 -- The operator's marks on single locations, which go before the provider's mark and the feed.
 CREATE TABLE green_marks (
