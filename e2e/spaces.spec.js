@@ -5,6 +5,15 @@ import { confirmIn, openConsole } from './support/console.js';
 import { expect, test } from './support/fixtures.js';
 import { mapAt, openPlace, pin } from './support/map.js';
 import { SMALL_PHONE, button, checkScreen, cutApi, enlargeText, shown } from './support/screens.js';
+import {
+  beginSpace,
+  choosePhoto,
+  dragHours,
+  expectLoaded,
+  field,
+  heading,
+  scrollTo,
+} from './support/spaces.js';
 
 const MARKUP = '=1+1 <b>x</b>';
 const picture = await drawnPicture(1200, 900).jpeg().toBuffer();
@@ -13,48 +22,7 @@ const picture = await drawnPicture(1200, 900).jpeg().toBuffer();
 const at = (time) => new Date(`2027-01-11T${time}+01:00`).toISOString();
 test.beforeEach(({ server }) => server.setClock(at('08:00')));
 
-const field = (page, name) => page.getByRole('textbox', { name });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const scrollTo = (locator) =>
-  locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-const expectLoaded = (image) => expect(image).toHaveJSProperty('naturalWidth', 480);
-
-async function beginSpace(page, title) {
-  await button(page, 'Add space').click();
-  await field(page, 'Address').fill('Potsdam');
-  await button(page, /^Potsdam/)
-    .first()
-    .click();
-  await expect(shown(page, 'Move the map until')).toBeVisible();
-  await checkScreen(page, 'space-pin');
-  await button(page, 'The entrance is here').click();
-  await expect(button(page, 'Adjust the pin')).toBeVisible();
-  await field(page, 'Title').fill(title);
-}
-
-async function choosePhoto(page, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-}
-
-/** Drags along a day of the grid with a finger, from the middle of one hour to that of another. */
-async function dragHours(page, day, from, to) {
-  const strip = button(page, new RegExp(`^${day}: `));
-  await scrollTo(strip);
-  const { x, y, width, height } = await strip.boundingBox();
-  const touch = await page.context().newCDPSession(page);
-  const send = (type, ...hours) =>
-    touch.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: hours.map((hour) => ({ x: x + ((hour + 0.5) * width) / 24, y: y + height / 2 })),
-    });
-  await send('touchStart', from);
-  for (let hour = from + 1; hour <= to; hour++) await send('touchMove', hour);
-  await send('touchEnd');
-}
-
-test('a host lists a space, the operator approves it, and it is on the map', async ({
+test('check 8: a host lists a space, the operator approves it, and it is on the map', async ({
   page,
   server,
   driver: host,
@@ -122,7 +90,45 @@ test('a host lists a space, the operator approves it, and it is on the map', asy
   await checkScreen(page, 'space-info');
 });
 
-test('an event that ends before it starts is not saved', async ({ page, driver: host }) => {
+test('check 9: a second driver is told "full", books the next free time, and cancels', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { offerId, space, host } = await liveSpace(server, {
+    title: 'Narrow yard',
+    lat: 52.49,
+    accessNotes: 'Gate 4711',
+  });
+  await park(await newDriver(server, { plate: 'B-ONE1' }), { offerId, durationMinutes: 60 });
+  await openAs(await newDriver(server, { plate: 'B-TWO2' }), mapAt({ ...space, name: 'Berlin' }));
+  await openPlace(page, 'Narrow yard');
+  await expect(shown(page, 'From 09:00')).toBeVisible();
+  await button(page, 'Book another time').click();
+  await expect(shown(page, 'This space is full for that time.')).toBeVisible();
+  await expect(button(page, /^Confirm/)).toBeDisabled();
+  await expect(shown(page, 'Gate 4711')).toHaveCount(0);
+  await checkScreen(page, 'space-full');
+
+  await button(page, 'Book from 09:00').click();
+  await button(page, /^Confirm/).click();
+  await expect(shown(page, 'Gate 4711')).toBeVisible();
+  await checkScreen(page, 'space-booked');
+  const bookings = () => host.ok.get(`/spaces/${space.id}/bookings?plate=B-TWO2`);
+  expect(await bookings()).toMatchObject([
+    { state: 'pending', start: at('09:00'), plannedEnd: at('11:00') },
+  ]);
+
+  await button(page, 'Cancel booking').click();
+  await button(page.getByRole('dialog'), 'Cancel booking').click();
+  await expect.poll(bookings).toMatchObject([{ state: 'cancelled' }]);
+  await expect(shown(page, 'Gate 4711')).toHaveCount(0);
+});
+
+test('check 10: an event that ends before it starts is not saved', async ({
+  page,
+  driver: host,
+}) => {
   await host.open('/host');
   await beginSpace(page, 'Field by the stadium');
   await page.getByRole('radio', { name: 'Event' }).click();
