@@ -22,6 +22,11 @@ function storeSignIn({ token, user }) {
   localStorage['account:user'] = JSON.stringify({ version: 1, value: user });
 }
 
+export async function signInAs(page, { token, user }) {
+  await page.goto('/api/health');
+  await page.evaluate(storeSignIn, { token, user });
+}
+
 export const test = base.extend({
   /** Settings for the spec file's server: `test.use({serverEnv: {SANDBOX_DATA: 'europe'}})`. */
   serverEnv: [{}, { option: true }],
@@ -59,10 +64,9 @@ export const test = base.extend({
   },
 
   /** `openAs(client, path)` opens the app signed in as a user from `server.newUser()`. */
-  openAs: ({ page, server }, use) =>
-    use(async ({ token, user }, path = '/') => {
-      await page.goto(`${server.url}/api/health`);
-      await page.evaluate(storeSignIn, { token, user });
+  openAs: ({ page }, use) =>
+    use(async (client, path = '/') => {
+      await signInAs(page, client);
       await page.goto(path);
     }),
 

@@ -11,9 +11,9 @@ export function useLikelyVehicle(vehicles) {
     .filter(({ id, state }) => state === 'active' && !stops.some((stop) => stop.sessionId === id))
     .map(({ vehicleId }) => vehicleId);
   const free = vehicles.filter(({ id }) => !parkedIds.includes(id));
-  // Guessed once, so that the plate never changes while the driver is checking it.
-  const [guessId] = useState(
-    (free.find(({ id }) => id === lastUsedId) ?? free[0] ?? vehicles[0])?.id,
-  );
+  const likelyId = (free.find(({ id }) => id === lastUsedId) ?? free[0] ?? vehicles[0])?.id;
+  // A guess stands while that car exists, so that the plate never changes as the driver checks it.
+  const [guessId, setGuessId] = useState(likelyId);
+  if (guessId !== likelyId && !vehicles.some(({ id }) => id === guessId)) setGuessId(likelyId);
   return { parkedIds, guessId };
 }
