@@ -1,4 +1,4 @@
-import { addPartner } from '../server/tests/support/offers.js';
+import { STOCKHOLM, addPartner } from '../server/tests/support/offers.js';
 import {
   allSessions,
   gatewayBooks,
@@ -6,6 +6,7 @@ import {
   park,
   setPayments,
 } from '../server/tests/support/sessions.js';
+import { liveSpace } from '../server/tests/support/spaces.js';
 import { expect, test } from './support/fixtures.js';
 import { mapAt, pin } from './support/map.js';
 import {
@@ -101,7 +102,7 @@ test('a car added in place is parked, extended and stopped, and its receipt copi
   await expect(shown(page, 'Copied')).toBeVisible();
   const text = await page.evaluate(() => navigator.clipboard.readText());
   expect(text).toContain('Parking: €1.00\nEV charging: €0.50\nProvider’s fee: €0.25\nTotal: €1.75');
-  expect(text).toContain('M-AB1234');
+  expect(text).toMatch(/M-AB1234[^]*0\.267\skg CO₂ compensated/);
   await checkScreen(page, 'receipt');
 });
 
@@ -153,6 +154,51 @@ test('a Confirm whose answer is lost is found by asking', async ({ page, server,
   await openAs(driver, startAt(offer));
   await confirmParking(page);
   expect(await allSessions(driver)).toHaveLength(1);
+});
+
+test('an open-ended stay whose payment fails is owed, and can be paid', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { offer } = await partnerWith(server);
+  await openAs(await newDriver(server), startAt(offer));
+  await page.getByRole('radio', { name: 'Open-ended' }).click();
+  await expect(shown(page, '€48.00').first()).toBeVisible();
+  await confirmParking(page);
+  await expect(button(page, 'Extend')).toHaveCount(0);
+
+  await server.setClock('2027-03-02T09:50:00+01:00');
+  await setPayments(server, 'refuse');
+  await page.reload();
+  await expect(page.getByRole('timer')).toContainText('0:50:');
+  await button(page, 'Stop').click();
+  await expect(shown(page, '€2.00 is not paid yet.')).toBeVisible();
+  await button(page, 'Back').click();
+  await setPayments(server, 'authorise');
+  await button(page, 'Pay now').click();
+  await expect(shown(page, '€2.00 is unpaid')).toHaveCount(0);
+});
+
+test('a booking past the clock change keeps the time that was picked', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  await server.setClock('2027-03-20T12:00:00+01:00');
+  const { space, offerId } = await liveSpace(server, STOCKHOLM);
+  const driver = await newDriver(server);
+  await openAs(driver, startAt({ id: offerId, locationId: space.locationId }));
+  await page.getByRole('radio', { name: 'Later' }).click();
+  await page.getByLabel('Arrive: day').selectOption('2027-03-29');
+  await page.getByLabel('Arrive: hour').selectOption('9');
+  await page.getByLabel('Arrive: minute').selectOption('0');
+  await checkScreen(page, 'start-later');
+  await button(page, 'Confirm').click();
+  await expect(button(page, 'Cancel booking')).toBeVisible();
+  await expect(shown(page, /29 Mar, 09:00/)).toBeVisible();
+  expect(await allSessions(driver)).toMatchObject([{ start: '2027-03-29T07:00:00.000Z' }]);
+  await screenshot(page, 'booked');
 });
 
 test('a sign-in with no answer in 15 seconds says so', async ({ page }) => {

@@ -17,6 +17,7 @@ import {
 import { NotParkedNote, StateBadge } from '../../components/sessions/Outcome';
 import { PlaceHeading } from '../../components/sessions/PlaceHeading';
 import { PriceLines } from '../../components/sessions/PriceLines';
+import { useClimateText } from '../../hooks/climate/useClimateText';
 import { useSession } from '../../hooks/sessions/useSessions';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -62,7 +63,9 @@ function ShareButtons({ session }) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
   const { share, copy } = useShare();
-  const text = receiptText(session, { t, format });
+  const { say, method } = useClimateText();
+  const co2Sentence = session.co2Kg > 0 && `${say('figure', session.co2Kg)}. ${method}`;
+  const text = receiptText(session, { t, format, co2Sentence });
   return (
     <Stack row wrap gap="s">
       <Button

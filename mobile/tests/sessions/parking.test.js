@@ -8,7 +8,7 @@ import { addNotificationResponseReceivedListener, scheduled } from '../support/n
 import { USER, refusal, renderScreen } from '../support/render';
 import { ENDED, RUNNING, at, listing } from './samples';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openParking({ session = RUNNING, now = at('10:05'), ...options } = {}) {
   const answers = {
