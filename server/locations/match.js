@@ -50,8 +50,8 @@ async function candidatesFor(tx, sourceId, records) {
 }
 
 /** How sure it is that two neighbours are one car park. Zero, unless name or zone code say so. */
-function scoreOf(ours, theirs, metres) {
-  const keys = [ours, theirs].map(({ name }) => nameKey(name ?? ''));
+function scoreOf(ours, theirs, metres, keyOf) {
+  const keys = [keyOf(ours.name), keyOf(theirs.name)];
   const likeness = nameLikeness(...keys);
   const named = likeness >= LEAST_LIKENESS && metres <= (likeness < 1 ? LIKE_NAME_M : SAME_NAME_M);
   const sameZone = zoneKey(ours) && zoneKey(ours) === zoneKey(theirs);
@@ -84,9 +84,13 @@ export async function matchRecords(tx, sourceId, records, sameRefs) {
     const limitM = other.ref.includes(':') ? SHARED_REF_M : SAME_CODE_M;
     consider(byRef.get(other.ref), other, (metres) => (metres <= limitM ? REF_SCORE : 0));
   }
-  for (const other of await candidatesFor(tx, sourceId, records)) {
-    const record = records[other.index];
-    consider(record, other, (metres) => scoreOf(record.facts, other, metres));
+  const matchedByRef = new Set(pairs.map(({ record }) => record));
+  const rest = records.filter((record) => !matchedByRef.has(record));
+  const keys = new Map();
+  const keyOf = (name) => keys.get(name) ?? keys.set(name, nameKey(name ?? '')).get(name);
+  for (const other of await candidatesFor(tx, sourceId, rest)) {
+    const record = rest[other.index];
+    consider(record, other, (metres) => scoreOf(record.facts, other, metres, keyOf));
   }
   if (pairs.length === 0) return;
 

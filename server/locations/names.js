@@ -63,7 +63,8 @@ export function nameKey(name = '') {
 /** Short texts of which any two like names share at least one. None for a name like "Car park". */
 export function cluesOf({ words, marks }) {
   if (words.length === 0) return marks ? [marks] : [];
-  return [...new Set([words.join(''), ...words].map((word) => word.slice(0, 5)))];
+  const starts = new Set([words.join(''), ...words].map((word) => word.slice(0, 5)));
+  return [...starts].map((start) => (marks ? `${start} ${marks}` : start));
 }
 
 /** Whether the names speak against each other: "P1" and "P2", a garage and a yard, two operators. */
