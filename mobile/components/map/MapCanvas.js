@@ -4,8 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { pinSize } from '../../utils/map/pinLook';
 import { viewOf, zoomOfSpan } from '../../utils/map/view';
-import { mapColors } from '../../utils/map/colors';
-import { colors } from '../../utils/theme';
+import { colors, mapColors } from '../../utils/theme';
 import { MapCredits } from './MapCredits';
 import { PinMarker } from './PinMarker';
 

@@ -1,6 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { mapColors } from '../../utils/map/colors';
-import { colors, radii, shadows, sizes, space } from '../../utils/theme';
+import { colors, mapColors, radii, shadows, sizes, space } from '../../utils/theme';
 
 const CONTROLS_HEIGHT = sizes.field + sizes.touch + 3 * space.s;
 const SUMMARY_HEIGHT = 72;

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePriceWords } from '../../hooks/map/usePriceWords';
 import { useFormat } from '../../hooks/useFormat';
-import { seriesColors } from '../../utils/map/colors';
-import { colors, radii, space } from '../../utils/theme';
+import { colors, radii, seriesColors, space } from '../../utils/theme';
 import { Section, Stack, Text, Touchable } from '../kit';
 import { PLOT_HEIGHT, ChartLines } from './ChartLines';
 

@@ -19,7 +19,7 @@ test('the chosen provider goes to Start session, without a start that it cannot 
     offers: [offerOf('here'), offerOf('here', { providerName: 'Beta', ratePerHourMinor: 300 })],
     params: { start: '2027-01-13T09:00:00.000Z' },
   });
-  fireEvent.press(await screen.findByRole('radio', { name: /Beta/ }));
+  fireEvent.press(await screen.findByRole('radio', { name: /^Beta/ }));
   expect(screen.getByText(/Beta starts parking at once/)).toBeTruthy();
   fireEvent.press(screen.getByText('Park here'));
   expect(navigation.getCurrentRoute().params).toEqual({

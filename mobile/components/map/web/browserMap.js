@@ -1,8 +1,7 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { viewOf } from '../../../utils/map/view';
-import { mapColors } from '../../../utils/map/colors';
-import { colors } from '../../../utils/theme';
+import { colors, mapColors } from '../../../utils/theme';
 import { createGround } from './ground';
 import './map.css';
 import { createMarks } from './marks';

@@ -1,6 +1,5 @@
 import L from 'leaflet';
-import { mapColors } from '../../../utils/map/colors';
-import { colors } from '../../../utils/theme';
+import { colors, mapColors } from '../../../utils/theme';
 import { createNames } from './names';
 
 // Closer than this, the outlines are so coarse that they put harbour towns in the sea.
