@@ -11,4 +11,9 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+// React Query's timers outlive a test, and would keep Jest waiting.
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 60_000,
+  forceExit: true,
+};
