@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { batchFields } from '../server/tests/support/climate.js';
 import { BERLIN, addPartner } from '../server/tests/support/offers.js';
+import { newDriver, park } from '../server/tests/support/sessions.js';
+import { liveSpace } from '../server/tests/support/spaces.js';
 import { confirmIn, openConsole } from './support/console.js';
 import { expect, test } from './support/fixtures.js';
 import { mapAt, parkAt } from './support/map.js';
@@ -81,11 +84,22 @@ test('1.6 kg is followed from the breakdown to a retired credit', async ({
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/1\.6\skg CO₂ compensated[^]*Pending: 0\.6[^]*registry\.example/);
+});
 
-  await driver.ok.patch('/account', { language: 'de' });
-  await page.setViewportSize(SMALL_PHONE);
-  await page.reload();
-  await expect(shown(page, 'CO₂ kompensiert')).toBeVisible();
-  await enlargeText(page);
-  await checkScreen(page, 'climate-small');
+test.describe('on a small phone, in German', () => {
+  test.use({ locale: 'de-DE', viewport: SMALL_PHONE });
+
+  test('the climate screen takes large text', async ({ page, server, openAs }) => {
+    await server.setClock('2031-04-10T08:00:00Z');
+    const { offerId, operator } = await liveSpace(server, { isGreen: true });
+    const driver = await newDriver(server);
+    await operator.ok.post('/operator/climate-batches', batchFields());
+    await park(driver, { offerId, durationMinutes: 110 });
+    await server.setClock('2031-04-10T10:00:00Z');
+    await openAs(driver, '/climate');
+    await expect(shown(page, /^1,467\skg$/).first()).toBeVisible();
+    await expect(shown(page, 'Test wetland')).toBeVisible();
+    await enlargeText(page);
+    await checkScreen(page, 'climate-small');
+  });
 });

@@ -6,23 +6,27 @@ export const lockLedger = (tx) => tx.lock('climate ledger');
 
 // Each session takes the cost of the grams up to its end less that of those before it, so a
 // batch's last gram takes its last cent. A session takes at least a gram, which bounds the scan.
+// Only the last can fall short, so the update needs no join, which would read the whole table.
 const FILL_FROM_BATCH = `
   WITH queue AS (
     SELECT id, grams - retired_grams AS owed,
       sum(grams - retired_grams) OVER (ORDER BY ended_at, id) - (grams - retired_grams) AS before
     FROM green_compensations WHERE retired_grams < grams ORDER BY ended_at, id LIMIT $2::bigint
   ), share AS (
-    SELECT id, least(owed, $2 - before) AS grams,
+    SELECT id, owed, least(owed, $2 - before) AS grams,
       div($3::numeric * least(before + owed, $2), $2) - div($3::numeric * before, $2) AS cost
     FROM queue WHERE before < $2
+  ), short AS (
+    SELECT id, owed - grams AS grams FROM share WHERE grams < owed
   ), allocated AS (
     INSERT INTO climate_allocations AS known (compensation_id, batch_id, grams, cost_minor)
     SELECT id, $1, grams, cost FROM share
     ON CONFLICT (compensation_id, batch_id) DO UPDATE
     SET grams = known.grams + excluded.grams, cost_minor = known.cost_minor + excluded.cost_minor
   ), retired AS (
-    UPDATE green_compensations own SET retired_grams = retired_grams + share.grams
-    FROM share WHERE own.id = share.id
+    UPDATE green_compensations SET retired_grams = grams -
+      CASE WHEN id = (SELECT id FROM short) THEN (SELECT grams FROM short) ELSE 0 END
+    WHERE id = ANY (ARRAY(SELECT id FROM share))
   )
   UPDATE climate_batches SET
     free_grams = free_grams - (SELECT coalesce(sum(grams), 0) FROM share),
