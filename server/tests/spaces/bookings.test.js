@@ -279,6 +279,8 @@ test('neither side of a booking can delete their account, and then nothing of th
   await host.ok.delete('/account');
   assertRefused(await driver.get(`/spaces/${space.id}/listing`), 404, 'not_found');
   await driver.ok.delete('/account');
+  // The map's counts sum up positions, and follow a change in the background.
+  await server.features.offers.storeStaleCells();
   const tables = await server.db.many(
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
   );

@@ -62,8 +62,8 @@ describe('two servers', { skip: withoutPostgres }, () => {
       // A booking makes more queries before the lock, so the rival starts after some of its own.
       for (let step = 0; step < round / 3; step++) await servers[0].api.ok.get('/health');
       const answers = await Promise.all([booking, rivals[round % 3](offer)]);
-      const kinds = answers.map(({ status }) => Math.floor(status / 100)).sort();
-      assert.deepEqual(kinds, [2, 4], answers.map(outcome).join());
+      const statuses = answers.map(({ status }) => (status < 300 ? 'done' : status)).sort();
+      assert.deepEqual(statuses, [409, 'done'], answers.map(outcome).join());
     }
   });
 });
