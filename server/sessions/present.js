@@ -56,6 +56,7 @@ const details = (session) => ({
   stopReceivedAt: session.stopReceivedAt,
   endedBy: session.endedBy,
   cancelledBy: session.cancelledBy,
+  confirmed: session.confirmed,
   failure: session.failure,
   currency: session.currency,
   amountMinor: session.amountMinor,

@@ -100,6 +100,7 @@ const common = bookingSchema.extend({
   currency: text,
   amountMinor: minor,
   lines,
+  confirmed: z.boolean(),
   paymentRefused: z.boolean(),
   heldMinor: minor,
   capturedMinor: minor,
