@@ -8,6 +8,7 @@ import { createOffers } from './offers/index.js';
 import { createPartners } from './partners/index.js';
 import { createGateway } from './payments/index.js';
 import { createPlaces } from './places/index.js';
+import { createProfile } from './profile/index.js';
 import { createSessions } from './sessions/index.js';
 import { createSpaces } from './spaces/index.js';
 import { createVehicles } from './vehicles/index.js';
@@ -32,6 +33,8 @@ export async function wireFeatures(platform, keep) {
     earnings,
     climate,
   });
+  const keepers = [sessions, spaces, earnings, climate, vehicles];
+  const profile = await build(createProfile, { accounts, keepers });
   // Routes are matched and sweeps are run in this order.
   return {
     offers,
@@ -42,6 +45,7 @@ export async function wireFeatures(platform, keep) {
     earnings,
     climate,
     accounts,
+    profile,
     partners,
     gateway,
   };

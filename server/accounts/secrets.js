@@ -21,7 +21,18 @@ export const spendSecret = (db, purpose, secret) =>
     [hashOf(secret), purpose],
   );
 
-export const revokeSecrets = (db, userId) =>
-  db.run('DELETE FROM secrets WHERE user_id = $1', [userId]);
+/** Like `spendSecret`, but leaves it usable. */
+export const readSecret = (db, purpose, secret) =>
+  db.one(
+    'SELECT user_id, details FROM secrets WHERE hash = $1 AND purpose = $2 AND expires_at > now()',
+    [hashOf(secret), purpose],
+  );
+
+/** Signs a user out everywhere, and voids every link that was mailed to their address. */
+export const revokeSecrets = (db, { id, email }) =>
+  db.run(
+    `DELETE FROM secrets WHERE user_id = $1 OR (purpose = 'link' AND details ->> 'email' = $2)`,
+    [id, email],
+  );
 
 export const dropExpiredSecrets = (db) => db.run('DELETE FROM secrets WHERE expires_at <= now()');

@@ -22,5 +22,5 @@ export function requireSameMachine(req, res, next) {
   if (req.method !== 'GET' && !req.is('json')) {
     throw new Refusal(415, 'malformed_request', 'Sandbox controls take JSON requests only.');
   }
-  next();
+  return next();
 }

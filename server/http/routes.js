@@ -49,7 +49,7 @@ function guardFor(route, { accounts, limits }) {
     if (access !== 'public' && !user) throw unauthorised();
     if (access === 'operator') {
       if (!user.operator) throw new Refusal(403, 'forbidden', 'This is for operators only.');
-      if (route.method !== 'get') await accounts.recordAction(user, route, req, res);
+      await accounts.recordAction(user, route, req, res);
     }
     res.locals.user = user;
     next();

@@ -12,16 +12,17 @@ CREATE TABLE users (
   deleted_at timestamptz
 );
 
--- Bearer tokens and one-time codes, stored as their SHA-256.
+-- Bearer tokens, one-time codes and mailed links, stored as their SHA-256.
 CREATE TABLE secrets (
   hash bytea PRIMARY KEY,
-  purpose text NOT NULL CHECK (purpose IN ('token', 'code', 'confirm', 'reset')),
+  purpose text NOT NULL CHECK (purpose IN ('token', 'code', 'link')),
   user_id uuid REFERENCES users,
   details jsonb NOT NULL DEFAULT '{}',
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON secrets (user_id);
 CREATE INDEX ON secrets (expires_at);
+CREATE INDEX ON secrets ((details ->> 'email')) WHERE purpose = 'link';
 
 CREATE TABLE operator_actions (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -37,3 +38,4 @@ CREATE UNLOGGED TABLE rate_limits (
   points int NOT NULL DEFAULT 0,
   expire bigint
 );
+CREATE INDEX ON rate_limits (expire);
