@@ -6,18 +6,18 @@ export function startSweeper(features, log) {
   let timer;
   let stopped = false;
 
-  async function sweepAll() {
+  async function sweepAll(options) {
     for (const [name, feature] of Object.entries(features)) {
       try {
-        await feature.sweep?.();
+        await feature.sweep?.(options);
       } catch (error) {
         log.error({ err: error, feature: name }, 'sweep failed');
       }
     }
   }
 
-  /** Sweeps once more after the sweep under way, if there is one. */
-  const run = () => (latest = latest.then(sweepAll));
+  /** Sweeps once more after the sweep under way, if there is one. `clockSet` skips retry pauses. */
+  const run = (options) => (latest = latest.then(() => sweepAll(options)));
 
   async function repeat() {
     await run();

@@ -4,6 +4,7 @@
 import { createAccounts } from './accounts/index.js';
 import { createClimate } from './climate/index.js';
 import { createEarnings } from './earnings/index.js';
+import { createSources } from './imports/index.js';
 import { createOffers } from './offers/index.js';
 import { createPartners } from './partners/index.js';
 import { createGateway } from './payments/index.js';
@@ -33,7 +34,9 @@ export async function wireFeatures(platform, keep) {
     earnings,
     climate,
   });
-  const keepers = [sessions, spaces, earnings, climate, vehicles];
+  const sources = await build(createSources);
+  // Data is erased in this order: `offers` finds a host's places while `spaces` still has them.
+  const keepers = [sessions, offers, spaces, earnings, climate, vehicles];
   const profile = await build(createProfile, { accounts, keepers });
   // Routes are matched and sweeps are run in this order.
   return {
@@ -46,6 +49,7 @@ export async function wireFeatures(platform, keep) {
     climate,
     accounts,
     profile,
+    sources,
     partners,
     gateway,
   };

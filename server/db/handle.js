@@ -1,8 +1,17 @@
 // The query interface. Rows come back with camelCase keys; `bigint` and `numeric` as numbers,
 // `date` as `YYYY-MM-DD`. Pass JSON parameters as text: `JSON.stringify(value)`.
 
-const camelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+const columnKeys = new Map();
 const statementNames = new Map();
+
+function camelCase(name) {
+  if (!columnKeys.has(name))
+    columnKeys.set(
+      name,
+      name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase()),
+    );
+  return columnKeys.get(name);
+}
 
 function statementName(text) {
   if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);

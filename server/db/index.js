@@ -6,6 +6,7 @@ import { startEmbedded } from './embedded.js';
 import { createHandle } from './handle.js';
 
 const CONNECTION_WAIT_MS = 30_000;
+const VACUUM_EVERY_MS = 30 * 60_000;
 const { INT8, NUMERIC, DATE } = pg.types.builtins;
 const PARSERS = { [INT8]: Number, [NUMERIC]: Number, [DATE]: String };
 const types = {
@@ -36,10 +37,15 @@ export async function openDatabase({ databaseUrl, dataDir, databasePoolSize }, l
   pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
 
+  // The embedded engine never vacuums by itself, and partners' offers are rewritten all day.
+  const vacuum = () => db.run('VACUUM').catch((error) => log.warn({ err: error }, 'vacuum failed'));
+  const vacuuming = embedded && setInterval(vacuum, VACUUM_EVERY_MS).unref();
+
   const db = {
     ...createHandle(pool),
     embedded: Boolean(embedded),
     async close() {
+      clearInterval(vacuuming);
       await pool.end();
       await embedded?.stop();
     },

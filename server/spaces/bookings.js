@@ -3,7 +3,7 @@ import { textSchema } from '@kerbwise/rules/schemas';
 import { z } from 'zod';
 import { idParams, queryFlag } from '../http/inputs.js';
 import { HOLDS_PLACE } from './occupancy.js';
-import { rowLimit, rowsSkipped } from './paging.js';
+import { rowLimit, rowsSkipped } from '../http/paging.js';
 import { instant } from './presenters.js';
 import { readSpace } from './store.js';
 

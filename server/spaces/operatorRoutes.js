@@ -2,7 +2,7 @@ import { textSchema } from '@kerbwise/rules/schemas';
 import { SPACE_STATUSES } from '@kerbwise/rules/space';
 import { z } from 'zod';
 import { idParams } from '../http/inputs.js';
-import { pageQuery, pageSchema, readPage } from './paging.js';
+import { pageQuery, pageSchema, readPage } from '../http/paging.js';
 import { operatorSpaceSchema } from './presenters.js';
 
 export function operatorRoutes({ review, present: { forOperator } }) {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { holdUser } from '../accounts/users.js';
 import { idParams, queryFlag } from '../http/inputs.js';
 import { conflict, found } from '../http/refusal.js';
-import { pageQuery, pageSchema, readPage } from './paging.js';
+import { pageQuery, pageSchema, readPage } from '../http/paging.js';
 import { instant } from './presenters.js';
 
 const MAX_PER_SESSION = 10;

@@ -11,6 +11,7 @@ CREATE TABLE users (
   -- A deleted account keeps an empty row, so that receipts and ledgers still add up.
   deleted_at timestamptz
 );
+CREATE INDEX ON users (lower(email));
 
 -- Bearer tokens, one-time codes and mailed links, stored as their SHA-256.
 CREATE TABLE secrets (

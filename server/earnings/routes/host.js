@@ -3,7 +3,7 @@ import { currencySchema } from '@kerbwise/rules/schemas';
 import { z } from 'zod';
 import { idParams, queryNumber } from '../../http/inputs.js';
 import { found } from '../../http/refusal.js';
-import { pageQuery, pageSchema, readPage } from '../../spaces/paging.js';
+import { pageQuery, pageSchema, readPage } from '../../http/paging.js';
 import { readBalances } from '../balances.js';
 import { findBankAccount, saveBankAccount } from '../bankAccounts.js';
 import { readBreakdown, readLines } from '../breakdown.js';

@@ -2,7 +2,7 @@ import { ibanSchema } from '@kerbwise/rules/iban';
 import { currencySchema, idSchema, textSchema } from '@kerbwise/rules/schemas';
 import { z } from 'zod';
 import { idParams } from '../../http/inputs.js';
-import { pageQuery, pageSchema, readPage } from '../../spaces/paging.js';
+import { pageQuery, pageSchema, readPage } from '../../http/paging.js';
 import { listRuns, operatorPayout, operatorPayouts, readRun } from '../views.js';
 import { debtShape, listedRunShape, operatorPayoutShape, runShape } from './shapes.js';
 

@@ -1,6 +1,6 @@
-// The operator's queues are read a page at a time. A cursor counts the rows before its page.
+// Lists that are read a page at a time. A cursor counts the rows before its page.
 import { z } from 'zod';
-import { queryNumber } from '../http/inputs.js';
+import { queryNumber } from './inputs.js';
 
 export const rowsSkipped = queryNumber(z.int().min(0).max(1_000_000)).default(0);
 export const rowLimit = (usual) => queryNumber(z.int().min(1).max(500)).default(usual);
