@@ -2,7 +2,7 @@
 // Google Maps keys. Without a key iOS draws Apple's map, and Android none.
 const { version } = require('./package.json');
 
-const { API_URL, APP_ID = 'app.kerbwise' } = process.env;
+const { API_URL = 'http://127.0.0.1:3000', APP_ID = 'app.kerbwise' } = process.env;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 

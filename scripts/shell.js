@@ -15,6 +15,9 @@ export const findProgram = (...names) =>
     .flatMap((name) => process.env.PATH.split(path.delimiter).map((dir) => path.join(dir, name)))
     .find((file) => existsSync(file));
 
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser', 'google-chrome');
+
 /** Runs a program, with the project's own tools on the path, and says whether it succeeded. */
 export async function succeeds(command, args, { cwd = '.', env, stdio = 'inherit' } = {}) {
   const PATH = [path.join(ROOT, 'node_modules/.bin'), process.env.PATH].join(path.delimiter);

@@ -4,11 +4,11 @@ import './install.js';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { postgresBin, startPostgres } from './postgres.js';
-import { EXPO_ENV, ROOT, findProgram, succeeds } from './shell.js';
+import { EXPO_ENV, ROOT, findChromium, succeeds } from './shell.js';
 
-const { CI, OPEN_DATA_DIR, CHROMIUM_PATH, TEST_DATABASE_URL } = process.env;
+const { CI, OPEN_DATA_DIR, TEST_DATABASE_URL } = process.env;
 const openData = OPEN_DATA_DIR && path.resolve(process.env.INIT_CWD ?? '.', OPEN_DATA_DIR);
-const chromium = CHROMIUM_PATH || findProgram('chromium', 'chromium-browser', 'google-chrome');
+const chromium = findChromium();
 const hasPostgres = Boolean(TEST_DATABASE_URL || postgresBin());
 const env = {
   ...EXPO_ENV,

@@ -54,7 +54,9 @@ function Charges({ session }) {
       </Text>
       {remarks.length > 0 && <Note message={remarks.join(' ')} />}
       <PriceLines lines={receiptLines(session)} currency={currency} totalMinor={amountMinor} />
-      {co2Kg > 0 && <Co2Note kg={co2Kg} estimatedKg={estimatedCo2Kg} />}
+      {co2Kg > 0 && (
+        <Co2Note kg={co2Kg} estimatedKg={estimatedCo2Kg} gramsPerHour={session.co2GramsPerHour} />
+      )}
     </>
   );
 }
@@ -63,7 +65,7 @@ function ShareButtons({ session }) {
   const { t } = useTranslation('sessions');
   const format = useFormat();
   const { share, copy } = useShare();
-  const { say, method } = useClimateText();
+  const { say, method } = useClimateText(session.co2GramsPerHour);
   const co2Sentence = session.co2Kg > 0 && `${say('figure', session.co2Kg)}. ${method}`;
   const text = receiptText(session, { t, format, co2Sentence });
   return (
