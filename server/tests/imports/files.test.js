@@ -43,8 +43,14 @@ test('OpenStreetMap gives the same car parks and places in every encoding', asyn
 
 test('a cut-off file is refused with its cause, and takes the files before it along', async () => {
   const earlier = await fingerprint(server);
-  const good = scratchFile('good.osm', osmXml([{ id: 90, lat: 50, lon: 8, tags: { amenity: 'parking' } }]));
-  for (const [name, content] of [...Object.entries(OSM_FILES), ['z.gz', gzipSync(OSM_FILES['a.osm'])]]) {
+  const good = scratchFile(
+    'good.osm',
+    osmXml([{ id: 90, lat: 50, lon: 8, tags: { amenity: 'parking' } }]),
+  );
+  for (const [name, content] of [
+    ...Object.entries(OSM_FILES),
+    ['z.gz', gzipSync(OSM_FILES['a.osm'])],
+  ]) {
     const cut = scratchFile(`cut-${name}`, Buffer.from(content).subarray(0, -15));
     await assert.rejects(importInto(server, { format: 'osm' }, good, cut), /cut-.*cut off/);
   }

@@ -47,7 +47,9 @@ test('one car park is one location, however its name is written', async () => {
   ]) {
     assert.ok(await areOne({ name: a }, { name: b, metres }), `${a}, ${b}`);
   }
-  assert.ok(await areOne({ name: 'A', zoneCode: 'z-12' }, { name: 'Hof', zoneCode: 'Z12', metres: 90 }));
+  assert.ok(
+    await areOne({ name: 'A', zoneCode: 'z-12' }, { name: 'Hof', zoneCode: 'Z12', metres: 90 }),
+  );
   assert.ok(await areOne({ ref: 'osm:way/1', name: 'Hof' }, { ref: 'osm:way/1', metres: 600 }));
 });
 
@@ -100,7 +102,9 @@ test('a location merges its sources, and demo data does not keep it on the map',
   await place('osm', { ref: 'o', name: 'Oper', source: 'osm', details: credited('OSM') });
   await place('city', { ref: 'c', name: 'OPER', source: 'official', details: credited('City') });
   const read = () =>
-    db.one('SELECT name, demo, has_ev_charging, listed, details FROM locations WHERE id = $1', [id]);
+    db.one('SELECT name, demo, has_ev_charging, listed, details FROM locations WHERE id = $1', [
+      id,
+    ]);
   const details = { credits: [{ text: 'City' }, { text: 'OSM' }] };
   const merged = { name: 'OPER', demo: false, hasEvCharging: false, listed: true, details };
   assert.deepEqual(await read(), merged);
@@ -123,7 +127,10 @@ test('the command reports, finds files where npm was run, and fails with a cause
   const file = scratchFile('lots.csv', 'id,name,lat,lng\n1,Hof,48,11\n2,Lost,,\n');
   const env = { ...server.env, INIT_CWD: file.replace('lots.csv', '') };
   const run = (...args) => runScript(['server/commands/import.js', ...args], env);
-  const [good, unknown] = await Promise.all([run('--format', 'csv', 'lots.csv'), run('--format', 'xls', 'x')]);
+  const [good, unknown] = await Promise.all([
+    run('--format', 'csv', 'lots.csv'),
+    run('--format', 'xls', 'x'),
+  ]);
   assert.equal(good.code, 0, good.output);
   assert.match(good.output, /Imported 1 car parks[^]*no readable coordinates \(row 3\)/);
   assert.equal(unknown.code, 1);

@@ -12,7 +12,11 @@ const NODES = [
   node(7, 52.0905, 5.1205, { 'addr:street': 'Oudegracht', 'addr:housenumber': '12' }),
 ];
 const WAYS = [
-  { id: 1, refs: [1, 2, 3, 4, 1], tags: { amenity: 'parking', name: 'Domplein', charge: '2.50 EUR/hour' } },
+  {
+    id: 1,
+    refs: [1, 2, 3, 4, 1],
+    tags: { amenity: 'parking', name: 'Domplein', charge: '2.50 EUR/hour' },
+  },
   { id: 2, refs: [3, 2, 1, 4, 3] },
   { id: 3, refs: [1, 2], tags: { highway: 'residential', name: 'Oudegracht' } },
 ].map((way) => ({ type: 'way', ...way }));
@@ -25,14 +29,15 @@ const RELATION = {
 const ELEMENTS = [...NODES, ...WAYS, RELATION];
 
 export function osmXml(elements) {
-  const lines = elements.map(({ type = 'node', id, lat, lon, refs = [], members = [], tags = {} }) =>
-    [
-      `<${type} id="${id}"${lat ? ` lat="${lat}" lon="${lon}"` : ''}>`,
-      ...refs.map((ref) => `<nd ref="${ref}"/>`),
-      ...members.map((member) => `<member type="${member.type}" ref="${member.ref}"/>`),
-      ...Object.entries(tags).map(([key, value]) => `<tag k="${key}" v="${value}"/>`),
-      `</${type}>`,
-    ].join(''),
+  const lines = elements.map(
+    ({ type = 'node', id, lat, lon, refs = [], members = [], tags = {} }) =>
+      [
+        `<${type} id="${id}"${lat ? ` lat="${lat}" lon="${lon}"` : ''}>`,
+        ...refs.map((ref) => `<nd ref="${ref}"/>`),
+        ...members.map((member) => `<member type="${member.type}" ref="${member.ref}"/>`),
+        ...Object.entries(tags).map(([key, value]) => `<tag k="${key}" v="${value}"/>`),
+        `</${type}>`,
+      ].join(''),
   );
   return `<?xml version="1.0"?>\n<osm version="0.6">\n${lines.join('\n')}\n</osm>\n`;
 }

@@ -14,7 +14,10 @@ function encode(message, value) {
 }
 
 function frame(type, bytes) {
-  const blob = encode(Blob, { raw_size: bytes.length, zlib_data: deflateSync(bytes, { level: 1 }) });
+  const blob = encode(Blob, {
+    raw_size: bytes.length,
+    zlib_data: deflateSync(bytes, { level: 1 }),
+  });
   const header = encode(BlobHeader, { type, datasize: blob.length });
   const length = Buffer.alloc(4);
   length.writeUInt32BE(header.length);
