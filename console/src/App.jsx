@@ -49,13 +49,13 @@ function SignedIn() {
   );
 }
 
-export function App() {
+export function App({ signInFault }) {
   const token = useSyncExternalStore(watchToken, readToken);
   return token ? (
     <SignedIn key={token} />
   ) : (
     <Frame>
-      <SignInPage />
+      <SignInPage fault={signInFault} />
     </Frame>
   );
 }

@@ -9,12 +9,15 @@ import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
 import { queryClient } from './api/queryClient.js';
 import { App } from './App.jsx';
+import { finishSignIn } from './pages/account/signIn.js';
+
+const signInFault = await finishSignIn();
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>
     <QueryClientProvider client={queryClient}>
       <BrowserRouter basename={import.meta.env.BASE_URL.slice(0, -1)}>
-        <App />
+        <App signInFault={signInFault} />
       </BrowserRouter>
     </QueryClientProvider>
   </StrictMode>,

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { storeToken } from '../../api/token.js';
-import { ActionButton, Page } from '../../components/index.js';
-import { obtainToken } from './signIn.js';
+import { ActionButton, Message, Page } from '../../components/index.js';
+import { beginSignIn } from './signIn.js';
 
-export function SignInPage() {
+/** `fault` says why the last attempt failed. */
+export function SignInPage({ fault }) {
   const { t } = useTranslation('account');
   return (
     <div className="card narrow">
       <Page title={t('signIn.title')} intro={t('signIn.intro')}>
-        <ActionButton kind="primary" action={obtainToken} onDone={storeToken}>
+        {fault && <Message tone="bad">{fault}</Message>}
+        <ActionButton kind="primary" action={beginSignIn}>
           {t('signIn.button')}
         </ActionButton>
       </Page>
