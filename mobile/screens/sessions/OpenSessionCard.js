@@ -8,6 +8,7 @@ import { Plate } from '../../components/vehicles/Plate';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { phaseOf } from '../../utils/sessions/phase';
+import { providerLabel } from '../../utils/sessions/receipt';
 import { BookedSession } from './BookedSession';
 import { RunningSession } from './RunningSession';
 
@@ -53,7 +54,9 @@ export function OpenSessionCard({ session, stop, onStop }) {
       <Stack row wrap spread>
         <Plate plate={plate} country={session.vehicleCountry} />
         <Text variant="strong">
-          {place.zoneCode ? t('parking.zone', { code: place.zoneCode }) : place.providerName}
+          {place.zoneCode
+            ? t('parking.zone', { code: place.zoneCode })
+            : providerLabel(place.providerName, session.spaceId, t)}
         </Text>
       </Stack>
       {session.paymentRefused && !stop && (

@@ -15,6 +15,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { providerLabel } from '../../utils/sessions/receipt';
 import { UnpaidBalance } from './UnpaidBalance';
 import { NEW_VEHICLE, VehicleChoice } from './VehicleChoice';
 
@@ -86,7 +87,7 @@ export function StartForm({ location, offer, vehicles, durationMinutes, start })
       onRefresh={quoting.refetch}
     >
       <PlaceHeading place={location} demo={offer.demo}>
-        <Badge tone="brand" label={offer.providerName} />
+        <Badge tone="brand" label={providerLabel(offer.providerName, location.spaceId, t)} />
         {(quote ?? offer).isGreen && <GreenBadge />}
       </PlaceHeading>
       <UnpaidBalance />

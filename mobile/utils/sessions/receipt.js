@@ -6,6 +6,9 @@ const present = (rows) => rows.filter((row) => row?.value);
 
 export const isReceipt = ({ state }) => state === 'ended';
 
+/** A provider's name. Hosts share one, which is translated. */
+export const providerLabel = (name, spaceId, t) => (spaceId ? t('map:host') : name);
+
 /** Rows of `{label, value}` about the stay. */
 export function stayRows(session, t, format) {
   const { place, start, actualEnd, plate, vehicleCountry } = session;
@@ -18,7 +21,7 @@ export function stayRows(session, t, format) {
     row('start', format.fullDateTime(start, place.timezone)),
     parked && row('end', format.fullDateTime(actualEnd, place.timezone)),
     parked && row('duration', format.duration(minutes)),
-    row('provider', place.providerName),
+    row('provider', providerLabel(place.providerName, session.spaceId, t)),
   ]);
 }
 
