@@ -85,16 +85,20 @@ async function storeCells(tx, cells) {
   return filled.reduce((sum, [, places]) => sum + places.length, 0);
 }
 
-/** Drops the stored cells that may hold a host's address, so that none outlasts their account. */
+/**
+ * Drops the stored cells that may hold a host's address, so that none outlasts their account. Their
+ * counts go too, because the sums of a square with one place are that place's position.
+ */
 export async function dropCellsOfHost(tx, hostId) {
   const { cells } = await tx.one(
-    `SELECT array_agg(cell_of(locations.lat, locations.lng)) AS cells
+    `SELECT array_agg(DISTINCT cell_of(locations.lat, locations.lng)) AS cells
      FROM spaces JOIN locations ON locations.id = location_id WHERE host_id = $1`,
     [hostId],
   );
   if (!cells) return;
   await tx.lock(LOCK);
   await tx.run('DELETE FROM stored_cells WHERE cell = ANY($1::int[])', [cells]);
+  await tx.run(RECOUNT, ['[]', cells.map(rowOf), cells.map(columnOf)]);
   await tx.run('SELECT note_cells($1)', [cells]);
 }
 
