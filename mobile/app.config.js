@@ -45,6 +45,7 @@ module.exports = {
         locationWhenInUsePermission: `${name} uses your location to show parking prices near you.`,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     [
